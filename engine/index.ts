@@ -1,0 +1,2 @@
+export type * from './contract';
+export { PdfError, type PdfErrorCode, type PdfErrorReason } from './errors';

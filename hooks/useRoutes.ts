@@ -1,0 +1,23 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = { Tools: undefined; Files: undefined; Settings: undefined };
+
+/** Params hold ids only: navigation state can be logged or restored, so a password never goes here. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Merge: { documentIds?: string[]; createdId?: string } | undefined;
+  TextPage: { forMerge: boolean };
+  Split: { documentId: string } | undefined;
+  DeletePages: { documentId: string } | undefined;
+  Lock: { documentId: string } | undefined;
+  Result: { jobId: string };
+  Preview: { documentId: string };
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export function useRoutes(): StackNavigation {
+  return useNavigation<StackNavigation>();
+}

@@ -2,7 +2,15 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
 // Imports point down this list only.
-const LAYERS = [['navigation'], ['features'], ['components', 'hooks'], ['services'], ['platform'], ['engine'], ['constants']];
+const LAYERS = [
+  ['navigation'],
+  ['features'],
+  ['components', 'hooks'],
+  ['services'],
+  ['platform'],
+  ['engine'],
+  ['constants'],
+];
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', '**/__mocks__/**', 'e2e/**'];
 
 const zones = LAYERS.slice(1).map((layer, above) => ({
@@ -11,7 +19,18 @@ const zones = LAYERS.slice(1).map((layer, above) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'bench/dist/', 'public/pdfjs/', '.expo/', 'test-results/', 'playwright-report/'] },
+  {
+    ignores: [
+      'dist/',
+      'bench/dist/',
+      'public/runtime.js',
+      'android/',
+      'ios/',
+      '.expo/',
+      'test-results/',
+      'playwright-report/',
+    ],
+  },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
@@ -19,7 +38,10 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'no-restricted-imports': ['error', { patterns: [{ group: ['@/features/*/*'], message: 'Use the index of the feature.' }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@/features/*/*'], message: 'Use the index of the feature.' }] },
+      ],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'no-console': 'error',

@@ -1,6 +1,5 @@
 export type { TextPdfDraft } from '@/engine/contract';
 export { PdfError, type PdfErrorReason } from '@/engine/errors';
-export { watchArrivals } from '@/platform/arrivals';
 export type { FolderContents, IncomingFile, ShareOutcome } from '@/platform/contracts';
 
 export {
@@ -13,7 +12,7 @@ export {
   useImports,
 } from './importing/queue';
 export { isUnderWay, summarizeImports, type ImportRow, type ImportState, type ImportSummary } from './importing/rows';
-export { pickDeviceFiles, pickDeviceFolder, type PickOutcome } from './importing/sources';
+export { pickDeviceFiles, pickDeviceFolder, watchArrivals, type PickOutcome } from './importing/sources';
 export { dismissJobs, useJobById, useJobs } from './jobs/history';
 export { isJobActive, type Job, type JobFailure } from './jobs/job';
 export { cancelJob, type StartedJob, type ToolInput } from './jobs/queue';

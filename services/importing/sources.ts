@@ -1,4 +1,5 @@
-import type { FolderContents, IncomingFile } from '@/platform/contracts';
+import { watchArrivals as watchPlatformArrivals } from '@/platform/arrivals';
+import type { ArrivalListener, FolderContents, IncomingFile } from '@/platform/contracts';
 import { picker } from '@/platform/picker';
 
 import { compareKeys, naturalKey } from '../names';
@@ -20,6 +21,15 @@ export function pickDeviceFiles({ multiple }: { multiple: boolean }): Promise<Pi
 /** Opens the system's folder picker. The PDFs come in natural order, folder by folder. */
 export function pickDeviceFolder(): Promise<PickOutcome<FolderContents>> {
   return outcomeOf(picker.chooseFolder().then((found) => found && { ...found, files: inNaturalOrder(found.files) }));
+}
+
+/** Files that come unasked: "Open with" on phones, a drop in browsers. Returns the way to stop listening. */
+export function watchArrivals(listener: ArrivalListener): () => void {
+  const hasFolder = (files: IncomingFile[]) => files.some((file) => file.folder !== '');
+  return watchPlatformArrivals({
+    ...listener,
+    onFiles: (files) => listener.onFiles(hasFolder(files) ? inNaturalOrder(files) : files),
+  });
 }
 
 function inNaturalOrder(files: IncomingFile[]): IncomingFile[] {

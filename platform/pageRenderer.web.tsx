@@ -1,0 +1,2 @@
+export { CoverThumbnail, PageThumbnail, usePageSource } from './browser/thumbnails';
+export { Viewer } from './browser/Viewer';

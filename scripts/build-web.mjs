@@ -1,0 +1,27 @@
+import { createHash } from 'node:crypto';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { ROOT, run, WEB_FOLDER } from './shell.mjs';
+
+run('node', ['scripts/build-runtime.mjs']);
+
+// Expo exports only to a folder inside the project.
+const exported = mkdtempSync(join(ROOT, 'node_modules/.export-'));
+process.on('exit', () => rmSync(exported, { recursive: true, force: true }));
+run('expo', ['export', '--platform', 'web', '--output-dir', exported]);
+
+const page = join(exported, 'index.html');
+const version = createHash('sha256')
+  .update(readFileSync(join(exported, 'runtime.js')))
+  .digest('hex')
+  .slice(0, 16);
+const html = readFileSync(page, 'utf8')
+  // Relative addresses let the site be served from any folder.
+  .replace(/ (src|href)="\//g, ' $1="./')
+  .replace('runtime.js', `runtime.js?v=${version}`);
+writeFileSync(page, html);
+
+for (const stale of ['_expo', 'assets']) rmSync(join(WEB_FOLDER, stale), { recursive: true, force: true });
+cpSync(exported, WEB_FOLDER, { recursive: true });
+console.log(`The site is in ${WEB_FOLDER}`);

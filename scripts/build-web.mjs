@@ -16,7 +16,10 @@ const version = createHash('sha256')
   .update(readFileSync(join(exported, 'runtime.js')))
   .digest('hex')
   .slice(0, 16);
+const favicon = `data:image/x-icon;base64,${readFileSync(join(exported, 'favicon.ico'), 'base64')}`;
 const html = readFileSync(page, 'utf8')
+  // A browser asks for the icon only after the page has loaded.
+  .replace('/favicon.ico', favicon)
   // Relative addresses let the site be served from any folder.
   .replace(/ (src|href)="\//g, ' $1="./')
   .replace('runtime.js', `runtime.js?v=${version}`);

@@ -28,6 +28,7 @@ interface PushButtonProps {
   title: string;
   /** When the title alone would not tell this button from its neighbours. */
   label?: string;
+  hint?: string;
   onPress: () => void;
   look?: keyof typeof BUTTON_LOOKS;
   glyph?: GlyphName;
@@ -38,7 +39,7 @@ interface PushButtonProps {
 }
 
 export function PushButton(props: PushButtonProps): ReactElement {
-  const { title, label = title, onPress, look = 'primary', glyph, compact, disabled, busy, style } = props;
+  const { title, label = title, hint, onPress, look = 'primary', glyph, compact, disabled, busy, style } = props;
   const palette = usePalette();
   const { ink, fill, edge }: ButtonLook = BUTTON_LOOKS[look];
   const color = look === 'gradient' ? BRAND.onGradient : palette[ink];
@@ -46,6 +47,7 @@ export function PushButton(props: PushButtonProps): ReactElement {
   return (
     <Tappable
       label={label}
+      hint={hint}
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}

@@ -101,7 +101,7 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.inset,
   },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: 64,
     minHeight: TOUCH_TARGET,
     padding: 6,

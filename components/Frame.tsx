@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, COLUMN_WIDTH, GUTTER, SPACE } from '@/constants/theme';
+import { useFieldReveal } from '@/hooks/useKeyboard';
 import { paletteStyles } from '@/hooks/usePalette';
 
 import { GlyphButton } from './Buttons';
@@ -44,12 +45,14 @@ interface FrameProps {
   header: ReactNode;
   /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** Floats above the footer. */
+  dock?: ReactNode;
   wide?: boolean;
   children: ReactNode;
 }
 
 /** Safe areas, the keyboard and the centred column, for every screen. */
-export function Frame({ header, footer, wide, children }: FrameProps): ReactElement {
+export function Frame({ header, footer, dock, wide, children }: FrameProps): ReactElement {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -67,6 +70,7 @@ export function Frame({ header, footer, wide, children }: FrameProps): ReactElem
       >
         {header}
         <View style={styles.content}>{children}</View>
+        {dock}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -75,8 +79,10 @@ export function Frame({ header, footer, wide, children }: FrameProps): ReactElem
 
 export function ScrollingBody({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  useFieldReveal(() => scroller.current);
   return (
-    <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroller} contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
       {children}
     </ScrollView>
   );

@@ -24,7 +24,7 @@ test('dates show the time today and the year only when it differs', () => {
 });
 
 test('a hidden page count is never guessed', () => {
-  expect(factsPhrase({ pageCount: null, sizeBytes: 2048 })).toBe('Locked · 2 KB');
+  expect(factsPhrase({ pageCount: null, sizeBytes: 2048, isEncrypted: true })).toBe('Locked · 2 KB');
 });
 
 test('long lists count the rest', () => {

@@ -1,3 +1,5 @@
+import type { PdfDocument } from '@/services';
+
 /** "1 page", "8 pages". */
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -15,7 +17,7 @@ export function sizePhrase(bytes: number): string {
 
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-export function twoDigits(value: number): string {
+function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -28,12 +30,13 @@ export function datePhrase(iso: string, now: Date = new Date()): string {
   return date.getFullYear() === now.getFullYear() ? day : `${day} ${date.getFullYear()}`;
 }
 
-export function pagesPhrase(pageCount: number | null): string {
-  return pageCount === null ? 'Locked' : counted(pageCount, 'page');
+export function factsPhrase({ pageCount, sizeBytes, isEncrypted }: PdfDocument): string {
+  const unknown = isEncrypted ? 'Locked' : 'Unreadable';
+  return `${pageCount === null ? unknown : counted(pageCount, 'page')} · ${sizePhrase(sizeBytes)}`;
 }
 
-export function factsPhrase({ pageCount, sizeBytes }: { pageCount: number | null; sizeBytes: number }): string {
-  return `${pagesPhrase(pageCount)} · ${sizePhrase(sizeBytes)}`;
+export function totalSizeOf(files: readonly { sizeBytes: number }[]): number {
+  return files.reduce((sum, file) => sum + file.sizeBytes, 0);
 }
 
 /** "2, 5 and 9". Past `limit` items, the rest are counted. */

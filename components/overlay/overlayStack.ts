@@ -34,3 +34,7 @@ export function presentOverlay<Answer = never>(
     useOverlayStack.setState(({ entries }) => ({ entries: [...entries, entry] }));
   });
 }
+
+export function useOverlayOpen(): boolean {
+  return useOverlayStack((stack) => stack.entries.length > 0);
+}

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { counted } from '@/components/phrases';
 import { plainDigits } from '@/components/typedNumbers';
-
-export type PageSpan = [first: number, last: number];
+import type { PageSpan } from '@/services';
 
 export interface RangeFault {
   /** The offending piece of what was typed. */

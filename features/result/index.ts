@@ -1,0 +1,1 @@
+export { OutcomeScreen } from './OutcomeScreen';

@@ -1,0 +1,1 @@
+export { TextPageScreen } from './TextPageScreen';

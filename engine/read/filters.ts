@@ -1,0 +1,116 @@
+import { Inflate } from 'fflate';
+
+import { PdfError } from '../errors';
+import { MAX_DECODED_BYTES } from '../limits';
+import { joinAll } from '../syntax/bytes';
+import { N } from '../syntax/names';
+import { dictOf, type Dict } from '../syntax/objects';
+import { decodePDFRawStream, PDFRawStream, type PDFName } from '../syntax/pdfLib';
+import { inflatesPast } from './inflatedSize';
+import type { Resolver } from './resolver';
+
+/** Deflate expands at most a thousandfold, so one step adds at most 4 MB. */
+const INFLATE_STEP = 4096;
+const SUSPICIOUS_BYTES = 2 * 1024 * 1024;
+
+export interface Decoded {
+  bytes: Uint8Array;
+  /** False if the data broke off, leaving only its start. */
+  isWhole: boolean;
+}
+
+/** Undoes the filters of a stream's (decrypted) data. */
+export function decodeFilters(data: Uint8Array, dict: Dict, objects: Resolver): Decoded {
+  const allParameters = objects.oneOrMany(dict.get(N.DecodeParms));
+  let decoded: Decoded = { bytes: data, isWhole: true };
+  objects.oneOrMany(dict.get(N.Filter)).forEach((entry, index) => {
+    const filter = objects.name(entry);
+    if (!filter || filter === N.Crypt) return;
+    const parameters = objects.dict(allParameters[index]);
+    const setting = (key: PDFName, standard: number): number => objects.number(parameters?.get(key)) ?? standard;
+    const isFlate = filter === N.FlateDecode || filter === N.Fl;
+    const { bytes, isWhole } = isFlate ? inflate(decoded.bytes) : decodeRare(decoded.bytes, filter, parameters);
+    const pixelBits = setting(N.Colors, 1) * setting(N.BitsPerComponent, 8);
+    decoded = {
+      bytes: undoPredictor(bytes, setting(N.Predictor, 1), pixelBits, setting(N.Columns, 1)),
+      isWhole: isWhole && decoded.isWhole,
+    };
+  });
+  return decoded;
+}
+
+export const hasZlibHeader = (bytes: Uint8Array): boolean =>
+  (bytes[0] & 0x0f) === 8 && ((bytes[0] << 8) | bytes[1]) % 31 === 0;
+
+function inflate(zlib: Uint8Array): Decoded {
+  const data = hasZlibHeader(zlib) ? zlib.subarray(2) : zlib;
+  const parts: Uint8Array[] = [];
+  let size = 0;
+  let isMeasured = data.length * 1032 < MAX_DECODED_BYTES;
+  const inflater = new Inflate((part) => {
+    parts.push(part);
+    size += part.length;
+  });
+  for (let start = 0; start < data.length; start += INFLATE_STEP) {
+    try {
+      inflater.push(data.subarray(start, start + INFLATE_STEP));
+    } catch {
+      return { bytes: joinAll(parts), isWhole: false };
+    }
+    if (isMeasured || size < SUSPICIOUS_BYTES) continue;
+    if (inflatesPast(data, MAX_DECODED_BYTES)) throw new PdfError('stream-too-large');
+    isMeasured = true;
+  }
+  return { bytes: joinAll(parts), isWhole: true };
+}
+
+/** LZW, run-length and the two ASCII encodings. */
+function decodeRare(data: Uint8Array, filter: PDFName, parameters: Dict | undefined): Decoded {
+  const parts: Uint8Array[] = [];
+  let size = 0;
+  try {
+    const stream = decodePDFRawStream(PDFRawStream.of(dictOf({ Filter: filter, DecodeParms: parameters }), data));
+    for (let part; size <= MAX_DECODED_BYTES && (part = stream.getBytes(16384)).length > 0; size += part.length) {
+      parts.push(new Uint8Array(part));
+    }
+  } catch {
+    return { bytes: joinAll(parts), isWhole: false };
+  }
+  if (size > MAX_DECODED_BYTES) throw new PdfError('stream-too-large');
+  return { bytes: joinAll(parts), isWhole: true };
+}
+
+/** PNG predictors tag each row with its method. TIFF's has no tags, and equals PNG's "left" for 8-bit samples. */
+function undoPredictor(bytes: Uint8Array, predictor: number, pixelBits: number, columns: number): Uint8Array {
+  const width = Math.ceil((pixelBits * columns) / 8);
+  if (predictor < 2 || !(width > 0) || width > bytes.length) return bytes;
+  const tagBytes = predictor === 2 ? 0 : 1;
+  const pixel = Math.ceil(pixelBits / 8);
+  // A row of zeros comes first, so that every row has one above it.
+  const rows = new Uint8Array((Math.floor(bytes.length / (width + tagBytes)) + 1) * width);
+  for (let from = 0, to = width; to < rows.length;) {
+    const method = tagBytes ? bytes[from++] : 1;
+    const rowStart = to;
+    const rowEnd = to + width;
+    if (method === 2) {
+      for (; to < rowEnd; to++) rows[to] = bytes[from++] + rows[to - width];
+      continue;
+    }
+    for (; to < rowEnd; to++) {
+      const hasLeft = to - rowStart >= pixel;
+      const left = hasLeft ? rows[to - pixel] : 0;
+      const up = rows[to - width];
+      const corner = hasLeft ? rows[to - width - pixel] : 0;
+      const guess = method === 1 ? left : method === 3 ? (left + up) >> 1 : method === 4 ? paeth(left, up, corner) : 0;
+      rows[to] = bytes[from++] + guess;
+    }
+  }
+  return rows.subarray(width);
+}
+
+function paeth(left: number, up: number, corner: number): number {
+  const fromLeft = Math.abs(up - corner);
+  const fromUp = Math.abs(left - corner);
+  const fromCorner = Math.abs(left + up - 2 * corner);
+  return fromLeft <= fromUp && fromLeft <= fromCorner ? left : fromUp <= fromCorner ? up : corner;
+}

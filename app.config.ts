@@ -17,6 +17,8 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Pagefold',
   slug: 'pagefold',
+  // Gives development builds a link of their own; otherwise theirs is added to the filter for PDFs.
+  scheme: 'pagefold',
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   icon: './assets/icon.png',

@@ -19,7 +19,8 @@ const preparing = new Set<string>();
 /** The sheet shows a file under its name on disk. The copy outlives the sheet, as the other app may read it later. */
 async function copyUnderName(path: string, name: string): Promise<File> {
   const folder = folderAt(shareFolderOf(path));
-  const copy = new File(folder, `${cutText(name, NAME_MAX_BYTES, utf8Length)}.pdf`);
+  // As a separate argument the name would keep its brackets, which Android's URI parser refuses.
+  const copy = new File(`${folder.uri}${encodeURIComponent(cutText(name, NAME_MAX_BYTES, utf8Length))}.pdf`);
   if (copy.exists) return copy;
   try {
     folder.create({ idempotent: true });

@@ -2,6 +2,7 @@ import { attempt } from '@/platform/errors';
 import { fileStorage } from '@/platform/fileStorage';
 import { instances } from '@/platform/instances';
 import { newId, shareFolderOf } from '@/platform/paths';
+import { pause } from '@/platform/pause';
 import { thumbnailCache } from '@/platform/thumbnailCache';
 
 import { clashKey, cleanName, firstFreeName } from '../names';
@@ -66,7 +67,8 @@ async function erase(documents: readonly PdfDocument[]): Promise<void> {
   try {
     for (const { id, uri } of documents) {
       await fileStorage.remove(uri);
-      erasedIds.push(id);
+      // Phones delete synchronously.
+      if (erasedIds.push(id) % BATCH_SIZE === 0) await pause();
       thumbnailCache.forget(uri);
       await attempt(fileStorage.remove(shareFolderOf(uri)));
     }

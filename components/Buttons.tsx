@@ -75,12 +75,14 @@ interface GlyphButtonProps {
   onPress: () => void;
   tone?: Tone;
   onGradient?: boolean;
+  tinted?: boolean;
   disabled?: boolean;
 }
 
-export function GlyphButton({ glyph, tone, onGradient, ...rest }: GlyphButtonProps): ReactElement {
+export function GlyphButton({ glyph, tone, onGradient, tinted, ...rest }: GlyphButtonProps): ReactElement {
+  const { primaryTint } = usePalette();
   return (
-    <Tappable style={[styles.square, onGradient && styles.glass]} {...rest}>
+    <Tappable style={[styles.square, onGradient && styles.glass, tinted && { backgroundColor: primaryTint }]} {...rest}>
       <Glyph name={glyph} size={22} tone={tone} color={onGradient ? BRAND.onGradient : undefined} />
     </Tappable>
   );

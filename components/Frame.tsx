@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, COLUMN_WIDTH, GUTTER, SPACE } from '@/constants/theme';
-import { useFieldReveal } from '@/hooks/useKeyboard';
+import { useFieldReveal, useKeyboardOpen } from '@/hooks/useKeyboard';
 import { paletteStyles } from '@/hooks/usePalette';
 
 import { GlyphButton } from './Buttons';
@@ -22,15 +22,19 @@ interface MastheadProps {
 
 export function Masthead({ title, subtitle, large, onBack, onClose, actions }: MastheadProps): ReactElement {
   const styles = useStyles();
+  const keyboardOpen = useKeyboardOpen();
   return (
-    <Gradient name="header" style={[styles.masthead, (onBack ?? onClose) && styles.withButton]}>
+    <Gradient
+      name="header"
+      style={[styles.masthead, (onBack ?? onClose) && styles.withButton, keyboardOpen && styles.slim]}
+    >
       {onBack && <GlyphButton label="Back" glyph="chevron-back" onGradient onPress={onBack} />}
       {onClose && <GlyphButton label="Close" glyph="close" onGradient onPress={onClose} />}
       <View style={styles.titles}>
         <Words size={large ? 'brand' : 'title'} headingLevel={1} maxFontSizeMultiplier={1.4} style={styles.onGradient}>
           {title}
         </Words>
-        {subtitle !== undefined && (
+        {subtitle !== undefined && !keyboardOpen && (
           <Words size="help" maxFontSizeMultiplier={1.4} style={styles.onGradient}>
             {subtitle}
           </Words>
@@ -110,6 +114,7 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: 18,
   },
   withButton: { paddingLeft: SPACE.md, gap: 12 },
+  slim: { minHeight: 0, paddingVertical: SPACE.xs },
   titles: { flex: 1 },
   onGradient: { color: BRAND.onGradient },
   footer: { gap: SPACE.sm, padding: GUTTER, borderTopWidth: 1, borderTopColor: palette.border },

@@ -7,9 +7,6 @@ import { BRAND, COLUMN_WIDTH, SPACE } from '@/constants/theme';
 
 import { Notice } from './Notice';
 
-/** Clears the tab bar and a screen's main button. */
-const TOAST_LIFT = 84;
-
 function drawToast({ type, text1, text2, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;
   return (
@@ -21,12 +18,12 @@ function drawToast({ type, text1, text2, isVisible }: ToastConfigParams<unknown>
 
 const TOAST_LOOKS: ToastConfig = { success: drawToast, error: drawToast };
 
-/** Toasts take no touches, so they never stand between a finger and a control. */
+/** Toasts lie over the title, where they hide no warning, and take no touches. */
 export function ToastLayer(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Toast config={TOAST_LOOKS} position="bottom" bottomOffset={bottom + TOAST_LIFT} swipeable={false} />
+      <Toast config={TOAST_LOOKS} position="top" topOffset={top + SPACE.lg} swipeable={false} />
     </View>
   );
 }
@@ -44,7 +41,7 @@ export function toastProblem({ title, detail }: { title: string; detail?: string
 const styles = StyleSheet.create({
   toast: {
     maxWidth: COLUMN_WIDTH - 2 * SPACE.lg,
-    width: '90%',
+    width: '88%',
     borderRadius: 12,
     boxShadow: BRAND.lift,
     pointerEvents: 'none',

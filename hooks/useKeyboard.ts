@@ -18,8 +18,8 @@ export function useKeyboardOpen(): boolean {
 export function useFieldReveal(findScroller: () => unknown): void {
   const reveal = useEffectEvent(() => {
     // React Native has getInnerViewRef, but leaves it out of its types.
-    const scroller = findScroller() as (ScrollView & { getInnerViewRef(): HostInstance | null }) | null | undefined;
-    const content = scroller?.getInnerViewRef();
+    const scroller = findScroller() as (ScrollView & { getInnerViewRef?(): HostInstance | null }) | null | undefined;
+    const content = scroller?.getInnerViewRef?.();
     if (!scroller || !content) return;
     // Measuring fails, and so nothing moves, for a field outside this list.
     TextInput.State.currentlyFocusedInput()?.measureLayout(

@@ -9,8 +9,8 @@ import { datePhrase, factsPhrase } from '../phrases';
 import { onlyOnWeb } from '../webProps';
 import { Words } from '../Words';
 
-/** The end of a name, where "_part2" or " (2)" tells it from its neighbours. */
-const NAME_ENDING = /^(.{12,}?)([ -~]{1,10})$/;
+/** The last words of a name, where "_part2" or " (2)" tells it from its neighbours. */
+const NAME_ENDING = /^(.{12,}?)([ _-][ -~]{1,11})$/;
 
 /** One line, cut in the middle. Browsers can only cut at the end, so there the ending is a piece of its own. */
 export function ClippedName({ name }: { name: string }): ReactElement {
@@ -38,10 +38,14 @@ export function PdfTile({ size = 44 }: { size?: number }): ReactElement {
   return <GlyphTile name="document-text-outline" size={size} radius={size < 44 ? 10 : 12} tone="error" />;
 }
 
+function datedFacts(document: PdfDocument): string {
+  return `${factsPhrase(document)} · ${datePhrase(document.createdAt)}`;
+}
+
 /** What a screen reader says for a row. */
 export function spokenDocument(document: PdfDocument): string {
   const lock = document.isEncrypted && document.pageCount !== null ? ', locked' : '';
-  return `${document.name}, ${factsPhrase(document).replace(' ·', ',')}${lock}`;
+  return `${document.name}, ${datedFacts(document).replace(/ ·/g, ',')}${lock}`;
 }
 
 export function DocumentLines({ document, dated }: { document: PdfDocument; dated?: boolean }): ReactElement {
@@ -55,7 +59,7 @@ export function DocumentLines({ document, dated }: { document: PdfDocument; date
           </View>
         )}
         <Words size="detail" tone="secondary" style={styles.shrinking}>
-          {dated ? `${factsPhrase(document)} · ${datePhrase(document.createdAt)}` : factsPhrase(document)}
+          {dated ? datedFacts(document) : factsPhrase(document)}
         </Words>
       </View>
     </View>

@@ -27,21 +27,25 @@ export function useToolRun(afterDone?: (job: Job) => void): ToolRun {
   // A second tap can arrive before the button is redrawn.
   const underWay = useRef(false);
   const mounted = useRef(false);
+  const movedOn = useRef(false);
 
   useEffect(() => {
     mounted.current = true;
     return () => void (mounted.current = false);
   }, []);
 
-  const moveOn = useEffectEvent((done: Job) =>
-    afterDone ? afterDone(done) : navigation.replace('Result', { jobId: done.id }),
-  );
+  const moveOn = useEffectEvent((done: Job) => {
+    movedOn.current = true;
+    if (afterDone) afterDone(done);
+    else navigation.replace('Result', { jobId: done.id });
+  });
   useEffect(() => {
     if (isFocused && job?.status === 'done') moveOn(job);
   }, [isFocused, job]);
 
   function conclude(ended: Job): void {
     const { status, error, type } = ended;
+    if (movedOn.current) return;
     if (!mounted.current) {
       if (status === 'done') toastDone(JOB_LOOKS[type].done);
       else if (error) toastProblem(jobProblem(error));

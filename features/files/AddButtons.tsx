@@ -32,7 +32,7 @@ export function AddButtons({ stacked }: { stacked?: boolean }): ReactElement {
         onPress={writeTextPage}
         style={SHARE_ROW}
       />
-      <GlyphButton label="Add folder" glyph="folder-open-outline" tone="primary" onPress={importFromFolder} />
+      <GlyphButton label="Add folder" glyph="folder-open-outline" tone="primary" tinted onPress={importFromFolder} />
     </ButtonRow>
   );
 }

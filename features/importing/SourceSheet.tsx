@@ -14,10 +14,10 @@ const SOURCE_OPTIONS: { source: PdfSource; title: string; help: string; glyph: G
   {
     source: 'device',
     title: 'From device',
-    help: 'Browse downloads, drives and folders',
+    help: 'Browse your stored PDFs',
     glyph: 'phone-portrait-outline',
   },
-  { source: 'files', title: 'From Files', help: 'Use a PDF that is already in Pagefold', glyph: 'folder-outline' },
+  { source: 'files', title: 'From Files', help: 'Use one already in Pagefold', glyph: 'folder-outline' },
 ];
 
 export function SourceSheet({
@@ -31,7 +31,7 @@ export function SourceSheet({
   return (
     <BottomSheet title="Choose a PDF" subtitle="It stays on this device." onDismiss={onDismiss}>
       {SOURCE_OPTIONS.map(({ source, title, help, glyph }) => (
-        <Tappable key={source} label={title} hint={help} onPress={() => onChosen(source)} style={styles.option}>
+        <Tappable key={source} label={`${title}. ${help}`} onPress={() => onChosen(source)} style={styles.option}>
           <GlyphTile name={glyph} size={52} radius={14} />
           <View style={styles.lines}>
             <Words size="heading">{title}</Words>

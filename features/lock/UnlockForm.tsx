@@ -23,7 +23,8 @@ export function UnlockForm({ source: { document, shell, card } }: { source: Chos
     run.failed && PASSWORD_FAILURES.includes(run.failed.error) ? problemSentence(run.failed.error) : undefined;
 
   function unlockCopy(): void {
-    if (entry.typed === '') setEntry(EMPTY_REFUSAL);
+    // Some restricted files have an empty owner password.
+    if (entry.typed === '' && document.needsPassword) setEntry(EMPTY_REFUSAL);
     else run.begin(() => startUnlock({ documentId: document.id, password: entry.typed }));
   }
 

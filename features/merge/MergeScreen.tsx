@@ -1,11 +1,8 @@
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
+import { useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type FlatList } from 'react-native';
 
 import { Blank } from '@/components/Blank';
 import { PushButton } from '@/components/Buttons';
-import { hapticTick } from '@/components/Choices';
 import { nameSchema } from '@/components/documents/nameSchema';
 import { TextField } from '@/components/Fields';
 import { Panel } from '@/components/Frame';
@@ -24,14 +21,11 @@ import { defaultMergeName, documentById, startMerge, useAllDocuments, type PdfDo
 
 import { slotsFor, withSlotMoved, type MergeSlot } from './mergeOrder';
 import { MergeSources } from './MergeSources';
+import { ReorderList } from './ReorderList';
+import type { SlotGrip } from './reorderListProps';
 import { SlotPassword } from './SlotPassword';
 import { SlotRow } from './SlotRow';
 import { useMergePasswords } from './useMergePasswords';
-
-/** A vertical move shorter than this may still become a swipe. */
-const DRAG_DISTANCE = 8;
-/** The row settles at once, so the order is final before Merge can be tapped. */
-const SETTLE_SPRING = { damping: 40, mass: 0.2, stiffness: 900, overshootClamping: true };
 
 function tallyPhrase(documents: readonly PdfDocument[]): string {
   const pages = documents.reduce((sum, document) => sum + (document.pageCount ?? NaN), 0);
@@ -43,7 +37,7 @@ function tallyPhrase(documents: readonly PdfDocument[]): string {
 export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactElement {
   const run = useToolRun();
   const { dock, isImporting } = useToolImports();
-  const list = useRef<ComponentRef<typeof FlatList<MergeSlot>>>(null);
+  const list = useRef<FlatList<MergeSlot>>(null);
   const [slots, setSlots] = useState(() => slotsFor(params?.documentIds ?? []));
   const [typedName, setTypedName] = useState(defaultMergeName);
   const [hasHandiwork, setHasHandiwork] = useState(false);
@@ -97,7 +91,7 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
 
   const isRefused = (document: PdfDocument): boolean => passwords.entryOf(document).status === 'refused';
 
-  function drawSlot({ item: slot, drag, isActive }: RenderItemParams<MergeSlot>): ReactElement {
+  function drawSlot(slot: MergeSlot, grip: SlotGrip): ReactElement {
     const document = documentById(slot.documentId);
     const culpritId = run.failed?.inputIds[run.failed.failedInput ?? -1];
     return (
@@ -105,9 +99,9 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
         document={document}
         index={slots.indexOf(slot)}
         count={slots.length}
-        lifted={isActive}
+        {...grip}
         faulty={!document || isRefused(document) || document.id === culpritId}
-        onDrag={drag}
+
         onMove={(to) => moveSlot(slot, to)}
         onRemove={() => removeSlot(slot)}
       >
@@ -155,21 +149,14 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
       dock={dock}
       footer={footer}
     >
-      <DraggableFlatList
+      <ReorderList
         ref={list}
-        data={slots}
-        keyExtractor={(slot) => slot.key}
-        renderItem={drawSlot}
-        activationDistance={DRAG_DISTANCE}
-        animationConfig={SETTLE_SPRING}
-        onDragBegin={hapticTick}
-        onDragEnd={({ from, to }) => from !== to && moveSlot(slots[from], to)}
+        slots={slots}
+        drawSlot={drawSlot}
+        onMove={moveSlot}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           list.current?.scrollToOffset({ offset: index * averageItemLength })
         }
-        keyboardShouldPersistTaps="handled"
-        containerStyle={styles.fill}
-        style={styles.fill}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -209,7 +196,6 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   content: { padding: GUTTER },
   header: { gap: 12, marginBottom: SPACE.sm },
 });

@@ -14,16 +14,16 @@ import { paletteStyles } from '@/hooks/usePalette';
 import { useRoutes } from '@/hooks/useRoutes';
 import type { PdfDocument } from '@/services';
 
+import type { SlotGrip } from './reorderListProps';
+
 const SWIPE_TO_REMOVE = 96;
 
-interface SlotRowProps {
+interface SlotRowProps extends SlotGrip {
   /** Undefined once the file is deleted. */
   document?: PdfDocument;
   index: number;
   count: number;
-  lifted: boolean;
   faulty: boolean;
-  onDrag: () => void;
   onMove: (to: number) => void;
   onRemove: () => void;
   children?: ReactNode;
@@ -55,7 +55,7 @@ function RemovalBackdrop(): ReactElement {
 }
 
 export function SlotRow(props: SlotRowProps): ReactElement {
-  const { document, index, count, lifted, faulty, onDrag, onRemove, children } = props;
+  const { document, index, count, lifted, faulty, onGrab, onRemove, children } = props;
   const styles = useStyles();
   const navigation = useRoutes();
   const name = document?.name ?? 'file deleted';
@@ -86,7 +86,7 @@ export function SlotRow(props: SlotRowProps): ReactElement {
     <Swipeable
       renderRightActions={() => <RemovalBackdrop />}
       rightThreshold={SWIPE_TO_REMOVE}
-      // The list's own pan takes a drag that starts on the handle, and the iOS back gesture keeps the left edge.
+      // A touch on the handle is a drag, never a swipe.
       hitSlop={{ left: -TOUCH_TARGET }}
       onSwipeableOpen={onRemove}
       containerStyle={[styles.slot, lifted && styles.lifted]}
@@ -95,12 +95,12 @@ export function SlotRow(props: SlotRowProps): ReactElement {
         <View style={styles.head}>
           <View
             style={styles.handle}
-            {...(Platform.OS !== 'web' && { onTouchStart: onDrag, 'aria-hidden': true })}
+            {...(Platform.OS !== 'web' && { onTouchStart: onGrab, 'aria-hidden': true })}
             {...onlyOnWeb({
               role: 'button',
               tabIndex: 0,
               'aria-label': `Reorder ${name}`,
-              onPointerDown: onDrag,
+              onPointerDown: (event: PointerEvent) => event.button === 0 && onGrab(),
               onKeyDown: actOnKey,
             })}
           >

@@ -11,7 +11,7 @@ import { PAGE_SIZE_CHOICES, saveSetting } from '@/components/saveSetting';
 import { Tappable } from '@/components/Tappable';
 import { toastDone, toastProblem } from '@/components/toasts';
 import { Words } from '@/components/Words';
-import { SPACE, type Tone } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 import { version } from '@/package.json';
 import { allDocuments, eraseEverything, useAllDocuments, useSettings } from '@/services';
@@ -51,12 +51,10 @@ function SettingsGroup({ title, children }: { title: string; children: ReactNode
   );
 }
 
-function SettingLines({ title, help, tone }: { title: string; help: string; tone?: Tone }): ReactElement {
+function SettingLines({ title, help }: { title: string; help: string }): ReactElement {
   return (
     <View style={useStyles().lines}>
-      <Words size="item" tone={tone}>
-        {title}
-      </Words>
+      <Words size="item">{title}</Words>
       <Words size="help" tone="secondary">
         {help}
       </Words>
@@ -104,12 +102,16 @@ export function SettingsHome(): ReactElement {
         </SettingsGroup>
 
         <SettingsGroup title="Storage">
-          <Tappable label="Clear all files" onPress={askToClear} style={styles.row}>
+          <View style={styles.row}>
             <SettingLines
-              title="Clear all files"
-              tone="error"
+              title="In Files"
               help={`${counted(documents.length, 'PDF')} · ${sizePhrase(totalSizeOf(documents))}`}
             />
+          </View>
+          <Tappable label="Clear all files" onPress={askToClear} style={[styles.row, styles.ruled]}>
+            <Words size="item" tone="error" style={styles.lines}>
+              Clear all files
+            </Words>
             <Glyph name="trash-outline" size={22} tone="error" />
           </Tappable>
         </SettingsGroup>

@@ -30,16 +30,9 @@ function BentoTile({ tool, shape, style }: BentoTileProps): ReactElement {
         <View style={[styles.badge, large && styles.largeBadge]}>
           <Glyph name={glyph} size={large ? 30 : 20} color={GRADIENTS[gradient][0]} />
         </View>
-        <View style={styles.lines}>
-          <Words size={large ? 'title' : 'action'} style={styles.onGradient}>
-            {title}
-          </Words>
-          {shape !== 'small' && (
-            <Words size="help" style={styles.onGradient}>
-              {help}
-            </Words>
-          )}
-        </View>
+        <Words size={large ? 'title' : 'action'} maxFontSizeMultiplier={1.6} style={styles.title}>
+          {title}
+        </Words>
       </Gradient>
     </Tappable>
   );
@@ -82,6 +75,5 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'center',
   },
   largeBadge: { width: 56, height: 56, borderRadius: 18 },
-  lines: { flexShrink: 1, gap: 2 },
-  onGradient: { color: BRAND.onGradient },
+  title: { flexShrink: 1, color: BRAND.onGradient },
 }));

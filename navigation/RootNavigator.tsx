@@ -3,7 +3,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { enableScreens } from 'react-native-screens';
 
 import { PALETTES } from '@/constants/theme';
 import { DeletePagesScreen } from '@/features/deletePages';
@@ -20,10 +19,8 @@ import { ToolsHome } from '@/features/tools';
 import { useSchemeName } from '@/hooks/usePalette';
 import type { StackRoutes, TabRoutes } from '@/hooks/useRoutes';
 
+import { KEEP_LAID_OUT, layOutScreen } from './coveredScreens';
 import { PillTabBar } from './PillTabBar';
-
-// Browsers otherwise leave the other tabs in reach of the Tab key.
-enableScreens();
 
 const TabFlow = createBottomTabNavigator<TabRoutes>();
 const StackFlow = createNativeStackNavigator<StackRoutes>();
@@ -36,7 +33,11 @@ const NAVIGATION_THEMES: Record<keyof typeof PALETTES, Theme> = {
 function MainTabs(): ReactElement {
   useArrivals();
   return (
-    <TabFlow.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <PillTabBar {...props} />}>
+    <TabFlow.Navigator
+      screenLayout={layOutScreen}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <PillTabBar {...props} />}
+    >
       <TabFlow.Screen name="Tools" component={ToolsHome} />
       <TabFlow.Screen name="Files" component={FilesScreen} />
       <TabFlow.Screen name="Settings" component={SettingsHome} />
@@ -49,7 +50,10 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEMES[useSchemeName()]} documentTitle={{ formatter: () => 'Pagefold' }}>
       {/* The back gesture keeps to the edge, clear of dragging and swiping in lists. */}
-      <StackFlow.Navigator screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
+      <StackFlow.Navigator
+        screenLayout={layOutScreen}
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false, ...KEEP_LAID_OUT }}
+      >
         <StackFlow.Screen name="Tabs" component={MainTabs} />
         <StackFlow.Screen name="Merge" component={MergeScreen} />
         <StackFlow.Screen name="TextPage" component={TextPageScreen} />

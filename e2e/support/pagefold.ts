@@ -119,6 +119,19 @@ export class Pagefold {
     return (await started).path();
   }
 
+  /** Holds the next import or job at its free-space check, until the function returned is called. */
+  async holdWork(): Promise<() => Promise<void>> {
+    const gate = await this.page.evaluateHandle(() => {
+      const { storage } = navigator;
+      const estimate = storage.estimate.bind(storage);
+      const handle = { open: (): void => undefined };
+      const opened = new Promise<void>((resolve) => (handle.open = resolve));
+      storage.estimate = () => opened.then(estimate);
+      return handle;
+    });
+    return () => gate.evaluate((handle) => handle.open());
+  }
+
   /** The path of every file in the app's storage. */
   storedFiles(): Promise<string[]> {
     return this.page.evaluate(async () => {

@@ -48,7 +48,7 @@ export function TextPageScreen({ navigation, route }: RouteProps<'TextPage'>): R
     navigation.goBack();
   });
   const hasText = (typed.title + typed.body).trim() !== '';
-  useDiscardGuard(hasText && run.job?.status !== 'done', 'Discard this text?', 'It has not been saved as a PDF yet.');
+  useDiscardGuard(hasText && !run.job, 'Discard this text?', 'It has not been saved as a PDF yet.');
 
   const ruleBroken = (field: keyof TypedDraft) => draft.error?.issues.find(({ path }) => path[0] === field)?.message;
   const errors = {

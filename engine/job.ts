@@ -53,27 +53,27 @@ export class Job {
     }
   }
 
-  async withSource<Result>(path: string, use: (source: ReadableBytes) => Promise<Result> | Result): Promise<Result> {
+  async withSource<Result>(path: string, visit: (source: ReadableBytes) => Promise<Result> | Result): Promise<Result> {
     if (this.pace.isDue()) await this.pace.rest();
     const source = await this.host.files.openSource(path).catch(storageFailed);
     try {
-      return await use({ size: source.size, read: (at, length) => guarded(() => source.read(at, length)) });
+      return await visit({ size: source.size, read: (at, length) => guarded(() => source.read(at, length)) });
     } finally {
       guarded(() => source.close());
     }
   }
 
   /** The file may still be sealed by its password. */
-  peek<Result>(input: PdfInput, use: (pdf: OpenPdf) => Promise<Result> | Result): Promise<Result> {
+  peek<Result>(input: PdfInput, visit: (pdf: OpenPdf) => Promise<Result> | Result): Promise<Result> {
     return this.withSource(input.path, async (source) =>
-      use(await this.pace.drive(openPdf(source, input.password, this.host.cipher))),
+      visit(await this.pace.drive(openPdf(source, input.password, this.host.cipher))),
     );
   }
 
-  read<Result>(input: PdfInput, use: (pdf: OpenPdf, body: PdfBody) => Promise<Result>): Promise<Result> {
+  read<Result>(input: PdfInput, visit: (pdf: OpenPdf, body: PdfBody) => Promise<Result>): Promise<Result> {
     return this.peek(input, (pdf) => {
       if (pdf.store.isSealed || !pdf.body) throw new PdfError('password-missing');
-      return use(pdf, pdf.body);
+      return visit(pdf, pdf.body);
     });
   }
 

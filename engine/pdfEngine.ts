@@ -15,7 +15,7 @@ async function merge(job: Job, inputs: PdfInput[], path: string): Promise<Writte
   if (inputs.length === 0) throw new PdfError('no-pages');
   const blaming = (index: number) => (error: unknown) => {
     const isInputFault = error instanceof PdfError && error.code !== 'NO_SPACE' && error.code !== 'CANCELLED';
-    throw isInputFault ? new PdfError(error.reason, index) : error;
+    throw isInputFault ? Object.assign(error, { inputIndex: index }) : error;
   };
   const sizes: number[] = [];
   for (const [index, input] of inputs.entries()) {

@@ -26,7 +26,7 @@ import { readNameTree } from './nameTree';
 import { OutlineBuilder, WHOLE_DOCUMENT } from './outline';
 import { PageRules } from './pageRules';
 import type { PageSource } from './pageSource';
-import { countListings, ResourcePruner } from './resourcePruner';
+import type { ResourcePruner } from './resourcePruner';
 
 /** What readers assume for a page that states no size. */
 const US_LETTER = new Verbatim('[0 0 612 792]');
@@ -65,12 +65,8 @@ export class PageAssembler {
 
   *add(source: PageSource, pageIndexes: number[], onPageDone: () => void): Generator<void, void> {
     const { store, slots } = source;
-    const distinct = [...new Set(pageIndexes)];
-    const keptSlots = distinct.map((index) => slots[index]);
-    const dropsPages = distinct.length < slots.length;
-    const all = dropsPages ? yield* source.listings() : undefined;
-    const listings = all && { all, kept: yield* countListings(store, keptSlots) };
-    const pruner = dropsPages ? new ResourcePruner(store, source.useFinder, listings) : undefined;
+    const pruner = yield* source.prunerFor(new Set(pageIndexes));
+    const dropsPages = pruner !== undefined;
     const form = new FormCopy(store, source.fields);
     const rules = new PageRules(source, form, pruner);
     const copier = new GraphCopier(store, this.writer, rules);
@@ -105,13 +101,13 @@ export class PageAssembler {
     rules.isFormSettled = true;
     copier.resume();
 
-    const bookmarked = dropsPages ? distinct.concat(keepsDocument ? WHOLE_DOCUMENT : []) : source.outline.keys();
+    const bookmarked = dropsPages ? pageIndexes.concat(keepsDocument ? WHOLE_DOCUMENT : []) : source.outline.keys();
     yield* this.outline.add(source.outline, bookmarked, store, copier);
     yield* this.addDocumentParts(copy);
     yield* copier.drain();
     this.layers.add(store, source.catalog, copier, dropsPages);
     yield* copier.drain();
-    yield* source.pdf.recheck(keptSlots);
+    yield* source.pdf.recheck(pageIndexes.map((index) => slots[index]));
   }
 
   *finish(): Generator<void, void> {

@@ -8,7 +8,7 @@ import { Destinations } from './destinations';
 import { readFieldTree, type FieldTree } from './fieldTree';
 import { readNameTree } from './nameTree';
 import { readOutline, type SourceOutline } from './outline';
-import { countListings, type Listings } from './resourcePruner';
+import { countListings, ResourcePruner, type Identity, type Listings } from './resourcePruner';
 import { UseFinder } from './resourceUse';
 
 /** What is read once from an input, however many outputs draw on it. */
@@ -21,8 +21,8 @@ export interface PageSource {
   outline: SourceOutline;
   fields: FieldTree;
   useFinder: UseFinder;
-  /** Undefined when the job wants too few pages to be worth reading all. */
-  listings(): Generator<void, Listings | undefined>;
+  /** Undefined when every page is kept. */
+  prunerFor(kept: Set<number>): Generator<void, ResourcePruner | undefined>;
 }
 
 /** `wanted` holds the indexes of the only pages that will be copied, where that is known. */
@@ -37,7 +37,27 @@ export function* readPageSource(pdf: OpenPdf, body: PdfBody, wanted?: number[]):
   if (wanted?.some((index) => !slots[index])) throw new PdfError('page-out-of-range');
 
   const destinations = new Destinations(store, catalog, slots, yield* readNameTree(store, catalog, N.Dests));
-  let listings: Listings | undefined;
+  const useFinder = new UseFinder(store);
+  let onAllPages: Listings | undefined;
+
+  /** Reads whichever pages are fewest: the dropped, the kept (all being read once for a whole split), or none. */
+  function* findDroppedListings(kept: Set<number>): Generator<void, (identity: Identity) => boolean> {
+    if (wantsFew) return () => true;
+    if (kept.size * 2 > slots.length) {
+      const onDropped = yield* countListings(
+        store,
+        slots.filter((_, index) => !kept.has(index)),
+      );
+      return (identity) => onDropped.has(identity);
+    }
+    const onAll = (onAllPages ??= yield* countListings(store, slots));
+    const onKept = yield* countListings(
+      store,
+      [...kept].map((index) => slots[index]),
+    );
+    return (identity) => onAll.get(identity) !== onKept.get(identity);
+  }
+
   return {
     pdf,
     store,
@@ -46,9 +66,11 @@ export function* readPageSource(pdf: OpenPdf, body: PdfBody, wanted?: number[]):
     destinations,
     outline: yield* readOutline(store, catalog, destinations),
     fields: yield* readFieldTree(store, catalog),
-    useFinder: new UseFinder(store),
-    *listings() {
-      return wantsFew ? undefined : (listings ??= yield* countListings(store, slots));
+    useFinder,
+    *prunerFor(kept) {
+      return kept.size < slots.length
+        ? new ResourcePruner(store, useFinder, yield* findDroppedListings(kept))
+        : undefined;
     },
   };
 }

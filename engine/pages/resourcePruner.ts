@@ -7,7 +7,7 @@ import { print } from '../syntax/printer';
 import { RESOURCE_KINDS, type ResourceUse, type UseFinder } from './resourceUse';
 
 /** A resource is known by its object number or, written in place, by its syntax. */
-type Identity = number | string;
+export type Identity = number | string;
 
 /** How many pages list each resource. */
 export type Listings = Map<Identity, number>;
@@ -63,17 +63,11 @@ export class ResourcePruner {
   constructor(
     private readonly store: ObjectStore,
     private readonly finder: UseFinder,
-    /** Left out when few pages are kept: opening those is then cheaper than counting over all. */
-    private readonly listings: { all: Listings; kept: Listings } | undefined,
+    private readonly isOnDroppedPage: (identity: Identity) => boolean,
   ) {}
 
   forPage(entry: PDFObject, content: () => FileStream[]): PDFObject {
-    const { listings } = this;
-    return this.prune(
-      entry,
-      content,
-      (identity) => !listings || listings.all.get(identity) !== listings.kept.get(identity),
-    );
+    return this.prune(entry, content, this.isOnDroppedPage);
   }
 
   /** For a form, pattern or Type 3 font, which may share its resources with any other. */

@@ -4,7 +4,7 @@ import { Parser } from '../syntax/parser';
 import { PDFNull, type PDFObject } from '../syntax/pdfLib';
 import type { BlockReader } from './blockReader';
 
-const FIRST_WINDOW = 384;
+const FIRST_WINDOW = 256;
 /** Room after a value to see "stream", or the rest of a reference. */
 const LOOKAHEAD = 24;
 /** A value that is still open after this many bytes and an "endobj" has lost its closing bracket. */

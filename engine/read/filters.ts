@@ -1,4 +1,4 @@
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 
 import { PdfError } from '../errors';
 import { MAX_DECODED_BYTES } from '../limits';
@@ -12,6 +12,8 @@ import type { Resolver } from './resolver';
 /** Deflate expands at most a thousandfold, so one step adds at most 4 MB. */
 const INFLATE_STEP = 4096;
 const SUSPICIOUS_BYTES = 2 * 1024 * 1024;
+const SMALL_INPUT_BYTES = 16 * 1024;
+const scratch = new Uint8Array(256 * 1024);
 
 export interface Decoded {
   bytes: Uint8Array;
@@ -44,6 +46,9 @@ export const hasZlibHeader = (bytes: Uint8Array): boolean =>
 
 function inflate(zlib: Uint8Array): Decoded {
   const data = hasZlibHeader(zlib) ? zlib.subarray(2) : zlib;
+  const small = data.length <= SMALL_INPUT_BYTES ? inflateSmall(data) : undefined;
+  if (small) return { bytes: small, isWhole: true };
+
   const parts: Uint8Array[] = [];
   let size = 0;
   let isMeasured = data.length * 1032 < MAX_DECODED_BYTES;
@@ -62,6 +67,16 @@ function inflate(zlib: Uint8Array): Decoded {
     isMeasured = true;
   }
   return { bytes: joinAll(parts), isWhole: true };
+}
+
+/** Most streams are small and sound. A reused buffer spares them the 160 KB that each inflater allocates. */
+function inflateSmall(data: Uint8Array): Uint8Array | undefined {
+  try {
+    const bytes = inflateSync(data, { out: scratch });
+    return bytes.length < scratch.length ? bytes.slice() : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /** LZW, run-length and the two ASCII encodings. */

@@ -13,8 +13,8 @@ const HEAD_BYTES = 16 * 1024;
 const MARKUP = /^(?:\xef\xbb\xbf|\xff\xfe|\xfe\xff)?\s*<[!?a-z]|<(?:!doctype html|html|head|body)\b/i;
 
 export function readHeader(file: BlockReader): FileHeader {
-  const head = file.text(0, HEAD_BYTES);
-  const offset = head.indexOf('%PDF-');
+  const offset = file.find('%PDF-', 0, HEAD_BYTES);
+  const head = file.text(0, offset < 0 ? HEAD_BYTES : offset + 8);
   const lead = (offset < 0 ? head : head.slice(0, offset)).replace(/\0+/g, '');
   const followsMarkup = MARKUP.test(lead);
   if (offset >= 0) return { offset, version: parseFloat(head.slice(offset + 5, offset + 8)) || 1.7, followsMarkup };

@@ -14,7 +14,7 @@ import { Resolver } from './resolver';
 import type { FileScan } from './scan';
 import type { Location, ObjectTable } from './xref';
 
-const CACHED_OBJECTS = 4096;
+const CACHED_OBJECTS = 1024;
 const CACHED_CONTAINER_BYTES = 24 * 1024 * 1024;
 const CHUNK_BYTES = 256 * 1024;
 

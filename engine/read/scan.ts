@@ -33,6 +33,7 @@ export function* scanFile(file: BlockReader): Generator<void, FileScan> {
   };
   let protection: Ref | undefined;
   let lastObjectEnd = 0;
+  let statedSize = 0;
 
   for (let position = 0; position < file.size; yield) {
     const keyword = file.find('obj', position, position + STEP_BYTES);
@@ -67,9 +68,11 @@ export function* scanFile(file: BlockReader): Generator<void, FileScan> {
     if (type === N.ObjStm) scan.containers.push(number);
     else if (type === N.Catalog) scan.catalogs.push(new Ref(number));
     else if (dict && isProtection(dict)) protection = new Ref(number);
+    else if (dict?.has(N.Linearized)) statedSize = direct.number(dict.get(N.L)) ?? 0;
   }
 
-  scan.isCut = file.find('startxref', lastObjectEnd) < 0 && file.find('%%EOF', lastObjectEnd) < 0;
+  const hasEnd = file.find('startxref', lastObjectEnd) >= 0 || file.find('%%EOF', lastObjectEnd) >= 0;
+  scan.isCut = !hasEnd || statedSize > file.size;
   // With its trailer gone, a locked file would otherwise pass as a plain one full of noise.
   if (protection && !scan.trailer.has(N.Root)) scan.trailer = dictOf({ Encrypt: protection });
   return scan;

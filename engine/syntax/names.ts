@@ -9,7 +9,7 @@ const SPELLINGS = [
   'DecodeParms', 'DefaultCMYK', 'DefaultGray', 'DefaultRGB', 'Dest', 'Dests', 'DocOpen', 'EFF', 'EmbeddedFile',
   'EmbeddedFiles', 'Encrypt', 'EncryptMetadata', 'ExtGState', 'ExtensionLevel', 'Extensions', 'F', 'FT', 'Fields',
   'Filter', 'First', 'Fit', 'Fl', 'FlateDecode', 'Font', 'Form', 'G', 'GoTo', 'Hide', 'ID', 'Index', 'Info',
-  'JavaScript', 'Kids', 'Length', 'Linearized', 'Link', 'Locked', 'MediaBox', 'Metadata', 'N', 'Name', 'Names',
+  'JavaScript', 'Kids', 'L', 'Length', 'Linearized', 'Link', 'Locked', 'MediaBox', 'Metadata', 'N', 'Name', 'Names',
   'NeedAppearances', 'Next', 'None', 'O', 'OCGs', 'OCProperties', 'OE', 'OFF', 'ON', 'ObjStm', 'Opt', 'Order',
   'Outlines', 'OutputIntents', 'P', 'Page', 'Pages', 'Parent', 'Pattern', 'PieceInfo', 'Predictor', 'Prev',
   'ProcSet', 'Properties', 'Q', 'R', 'RBGroups', 'Rect', 'ResetForm', 'Resources', 'Root', 'Rotate', 'S', 'SMask',

@@ -31,7 +31,13 @@ export class TextComposer {
   async compose(draft: TextPdfDraft, writer: PdfWriter, pace: Pace): Promise<number> {
     if (this.findMissing(`${draft.title}\n${draft.body}`).length > 0) throw new PdfError('missing-characters');
     const subset = await this.font.startSubset();
-    const contents = await pace.drive(this.layOut(draft, (line) => subset.encodeText(line).toString()));
+    let charactersSet = 0;
+    pace.measure = () => (0.8 * charactersSet) / (draft.title.length + draft.body.length + 1);
+    const encode = (line: string): string => {
+      charactersSet += line.length;
+      return subset.encodeText(line).toString();
+    };
+    const contents = await pace.drive(this.layOut(draft, encode));
     const font = await writeSubset(subset, writer);
     await pace.drive(writePages(contents, draft, font, writer));
     return contents.length;

@@ -1,6 +1,6 @@
 import fontkit from '@pdf-lib/fontkit';
 import CustomFontSubsetEmbedder from 'pdf-lib/cjs/core/embedders/CustomFontSubsetEmbedder';
-import type { Font } from 'pdf-lib/cjs/types/fontkit';
+import type { Font, Glyph } from 'pdf-lib/cjs/types/fontkit';
 
 import { runAtOnce } from '../pace';
 import { wholeChunk } from '../syntax/chunks';
@@ -25,7 +25,8 @@ export class TextFont {
   constructor(private readonly bytes: Uint8Array) {
     const font = (this.font = fontkit.create(bytes) as Font);
     // Shaping takes seconds a page without a JIT, and Latin, Greek and Cyrillic read well without it.
-    font.layout = (text) => ({ glyphs: font.glyphsForString(text) }) as ReturnType<Font['layout']>;
+    font.layout = (text) =>
+      ({ glyphs: Array.from(text, (character) => this.glyphOf(character)) }) as ReturnType<Font['layout']>;
     const createSubset = font.createSubset.bind(font);
     font.createSubset = () => withLongOffsets(createSubset());
   }
@@ -40,7 +41,7 @@ export class TextFont {
     for (const character of text) {
       let advance = this.advances.get(character);
       if (advance === undefined) {
-        advance = this.font.glyphForCodePoint(character.codePointAt(0) ?? 0).advanceWidth / this.font.unitsPerEm;
+        advance = this.glyphOf(character).advanceWidth / this.font.unitsPerEm;
         this.advances.set(character, advance);
       }
       width += advance;
@@ -50,6 +51,14 @@ export class TextFont {
 
   startSubset(): Promise<CustomFontSubsetEmbedder> {
     return CustomFontSubsetEmbedder.for({ create: () => this.font }, this.bytes, SUBSET_NAME);
+  }
+
+  private glyphOf(character: string): Glyph {
+    const codePoint = character.codePointAt(0) ?? 0;
+    const glyph = this.font.glyphForCodePoint(codePoint);
+    // A glyph first met as part of an accented one is cached with no character, and could not be searched or copied.
+    glyph.codePoints = [codePoint];
+    return glyph;
   }
 }
 

@@ -41,7 +41,7 @@ export class FormCopy {
       const path = new Set<number>();
       for (let number = seed; number && !path.has(number);) {
         const field = objects.dict(new Ref(number));
-        if (!field) break;
+        if (!field || (number === seed && !this.isField(number, field))) break;
         path.add(number);
         kept.add(number);
         const name = textOf(objects.resolve(field.get(N.T)));
@@ -95,6 +95,14 @@ export class FormCopy {
       const options = objects.items(field.get(N.Opt));
       if (objects.name(field.get(N.FT)) !== N.Ch && options.length === kids.length) {
         changes.Opt = arrayOf(options.filter((_, index) => stays[index]));
+      }
+      // The chosen button may have been on a dropped page.
+      const states = kids
+        .filter((_, index) => stays[index])
+        .map((kid) => objects.dict(objects.dict(objects.dict(kid)?.get(N.AP))?.get(N.N)));
+      for (const key of [N.V, N.DV]) {
+        const choice = objects.name(field.get(key));
+        if (choice && !states.some((state) => state?.has(choice))) changes[key.decodeText()] = undefined;
       }
     }
     return field.with(changes);

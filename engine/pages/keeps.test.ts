@@ -159,6 +159,20 @@ it('makes clashing fields and form fonts distinct', async () => {
   expect(joined['/CO']).toHaveLength(2);
 });
 
+it('renames the field in a hide action without listing the action as a field', async () => {
+  const source = saved(
+    pagedPdf({
+      count: 1,
+      catalog: '/AcroForm << /Fields [4 0 R] >>',
+      page: () => `/Annots [${link('/A 5 0 R')} 4 0 R]`,
+      objects: { 4: widget('/FT /Tx /T (hint)'), 5: '<< /S /Hide /T (hint) >>' },
+    }),
+  );
+  const { get, catalog, json } = structureOf(await merged(source, source));
+  expect(get(catalog['/AcroForm'])['/Fields']).toHaveLength(2);
+  expect(get(get(json.pages[1].object)['/Annots'][0]['/A'])).toEqual({ '/S': '/Hide', '/T': ['u:hint_2'] });
+});
+
 it('keeps layers hidden by a base state, beside those of a file that shows all', async () => {
   const layered = (configuration) =>
     saved(

@@ -116,6 +116,11 @@ describe.each(
         6: stream('', '1 0 d0 /Kept Do'),
       },
     },
+    'colour spaces, one named by an inline image': {
+      tree: `/Resources << ${FONTS} /ColorSpace << /C1 [/Separation /KEPT /DeviceGray 4 0 R] /C2 [/Separation /SECRET /DeviceGray 4 0 R] >> >>`,
+      content: draws('99 0 0 99 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /C1 ID ( EI', '/C2 cs'),
+      objects: { 4: '<< /FunctionType 2 /Domain [0 1] /N 1 >>' },
+    },
     fonts: {
       page: () => '/Resources << /Font << /F1 3 0 R /F2 4 0 R >> >>',
       content: draws(showText('KEPT', 500), 'BT /F2 9 Tf (x) Tj ET'),
@@ -161,7 +166,7 @@ describe.each(
       catalog: '/AcroForm << /Fields [4 0 R] >>',
       page: annots('5 0 R', '6 0 R'),
       objects: {
-        4: '<< /FT /Btn /T (pick) /Opt [(KEPT) (SECRET)] /Kids [5 0 R 6 0 R] >>',
+        4: '<< /FT /Btn /T (pick) /V /SECRET /Opt [(KEPT) (SECRET)] /Kids [5 0 R 6 0 R] >>',
         5: widget('/Parent 4 0 R'),
         6: widget('/Parent 4 0 R /AS /SECRET'),
       },

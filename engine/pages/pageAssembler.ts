@@ -168,10 +168,12 @@ export class PageAssembler {
     const { store, catalog, pdf } = source;
     if (pdf.version >= 2) this.catalog.Version = nameOf('2.0');
     if (this.assembly !== 'merge') {
-      for (const key of ['OutputIntents', 'Lang', 'URI']) {
+      for (const key of ['OutputIntents', 'Lang', 'URI', 'PageLayout']) {
         const value = catalog.get(nameOf(key));
         this.catalog[key] = value && copier.translate(value);
       }
+      const preferences = store.dict(catalog.get(N.ViewerPreferences))?.with({ PrintPageRange: undefined });
+      this.catalog.ViewerPreferences = preferences && copier.translate(preferences);
     }
     if (this.assembly === 'pick') return;
     this.attachments.add(yield* readNameTree(store, catalog, N.EmbeddedFiles), copier);

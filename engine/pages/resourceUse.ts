@@ -16,9 +16,11 @@ const KIND_OF_OPERATOR: Record<string, PDFName> = {
   SCN: N.Pattern,
   BDC: N.Properties,
   DP: N.Properties,
+  cs: N.ColorSpace,
+  CS: N.ColorSpace,
 };
 
-export const RESOURCE_KINDS = new Set([...Object.values(KIND_OF_OPERATOR), N.ColorSpace]);
+export const RESOURCE_KINDS = new Set(Object.values(KIND_OF_OPERATOR));
 
 const BLANKS = '(?:[\\0\\t\\n\\f\\r ]|%[^\\r\\n]*)*';
 const NAME_AND_OPERATOR = new RegExp(
@@ -33,11 +35,14 @@ function note(use: ResourceUse, kind: PDFName, name: PDFName): void {
 /** Looks only at names and the operator after each, so that neither strings nor inline images can hide a use. */
 export function findUse(content: string): ResourceUse {
   const use: ResourceUse = new Map();
+  let colourNamesLeft = 0;
   for (let slash = content.indexOf('/'); slash >= 0; slash = content.indexOf('/', slash + 1)) {
     NAME_AND_OPERATOR.lastIndex = slash;
     const match = NAME_AND_OPERATOR.exec(content) as RegExpExecArray;
-    // Inline images name their colour space with no operator.
-    note(use, KIND_OF_OPERATOR[match[2]] ?? N.ColorSpace, nameOf(match[1]));
+    if (match[2]) note(use, KIND_OF_OPERATOR[match[2]], nameOf(match[1]));
+    // An inline image names its colour space with no operator, either at once or after /Indexed.
+    else if (colourNamesLeft-- > 0) note(use, N.ColorSpace, nameOf(match[1]));
+    if (match[1] === 'CS' || match[1] === 'ColorSpace') colourNamesLeft = 2;
   }
   return use;
 }

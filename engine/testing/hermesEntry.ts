@@ -10,7 +10,7 @@ import { joinAll } from '../syntax/bytes';
 declare const INPUTS: Record<string, string>;
 declare function print(line: string): void;
 
-const files = new Map(Object.entries(INPUTS).map(([name, hex]) => [name, hexToBytes(hex)]));
+const files = new Map<string, Uint8Array>(Object.entries(INPUTS).map(([name, hex]) => [name, hexToBytes(hex)]));
 const load = (path: string): Uint8Array => files.get(path) as Uint8Array;
 const engine = createPdfEngine({
   files: {

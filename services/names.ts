@@ -35,7 +35,7 @@ export function clashKey(name: string): string {
 }
 
 /** The first of "name", "name (2)", "name (3)"… whose clash key is not taken. */
-export function firstFreeName(name: string, suffix: string, takenKeys: ReadonlySet<string>): string {
+export function firstFreeName(name: string, suffix: string, takenKeys: Pick<Set<string>, 'has'>): string {
   for (let copy = 1; ; copy++) {
     const candidate = withSuffix(name, copy === 1 ? suffix : `${suffix} (${copy})`);
     if (!takenKeys.has(clashKey(candidate))) return candidate;

@@ -5,7 +5,7 @@ import { attempt, toPdfError } from '@/platform/errors';
 import { newId } from '@/platform/paths';
 
 import type { PdfDocument } from '../library/document';
-import { documentById } from '../library/store';
+import { announceChanges, documentById } from '../library/store';
 import { cleanName } from '../names';
 import { createSerialQueue } from '../serialQueue';
 import { importOne } from './importOne';
@@ -25,8 +25,8 @@ interface Entry {
   onDocument(document: PdfDocument): void;
 }
 
-/** A thousand small files would otherwise redraw the list four thousand times. */
-const PUBLISH_INTERVAL_MS = 80;
+/** A thousand small files would otherwise redraw Files and the import rows four thousand times. */
+const PUBLISH_INTERVAL_MS = 200;
 
 /** Every file since the rows were last dismissed, in the order chosen. */
 export const useImports = create<{ rows: readonly ImportRow[] }>(() => ({ rows: [] }));
@@ -38,6 +38,7 @@ let publishTimer: ReturnType<typeof setTimeout> | undefined;
 function publish(): void {
   clearTimeout(publishTimer);
   publishTimer = undefined;
+  announceChanges();
   useImports.setState({ rows: Array.from(entries.values(), (entry) => entry.row) });
 }
 

@@ -5,7 +5,7 @@ import { INSTANCE_ID, newId, newScratchPath } from '@/platform/paths';
 
 import { addDocuments, type NewDocument } from '../library/changes';
 import type { PdfDocument } from '../library/document';
-import { documentById } from '../library/store';
+import { announceChanges, documentById } from '../library/store';
 import { createSerialQueue } from '../serialQueue';
 import { requireSpaceFor } from '../space';
 import { recordJob, useJobs } from './history';
@@ -121,6 +121,7 @@ async function run(job: Job, plan: JobPlan, signal: AbortSignal): Promise<Ending
     const written = await plan.write({ documents, inputs, options: { signal, onProgress }, newOutputPath });
     const additions = written.map((output) => toNewDocument(output, job));
     const outputs = await addDocuments(additions, () => throwIfCancelled(signal));
+    announceChanges();
     if (plan.afterSaving) await attempt(plan.afterSaving());
     useJobs.setState({ progress: 1 });
     return { status: 'done', outputIds: outputs.map((output) => output.id) };

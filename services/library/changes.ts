@@ -7,8 +7,7 @@ import { thumbnailCache } from '@/platform/thumbnailCache';
 
 import { clashKey, cleanName, firstFreeName } from '../names';
 import { documentTable, pathOfDocument, type PdfDocument } from './document';
-import { clashKeyOf } from './query';
-import { allDocuments, documentById, showChanges } from './store';
+import { countNameHolders, documentById, noteChanges, showChanges } from './store';
 
 /** A whole, checked PDF in the scratch folder. */
 export interface NewDocument extends Omit<PdfDocument, 'id' | 'uri' | 'createdAt' | 'updatedAt'> {
@@ -24,18 +23,19 @@ function inBatches<T>(items: readonly T[]): T[][] {
   return starts.map((start) => items.slice(start, start + BATCH_SIZE));
 }
 
-/** Hands out names that clash neither with the library nor with each other. */
-export function createNamer(exceptId?: string): (name: string, suffix?: string) => string {
-  const others = allDocuments().filter((document) => document.id !== exceptId);
-  const taken = new Set(others.map(clashKeyOf));
+/** Hands out names that clash neither with the library nor with each other. `ownName` counts as free. */
+export function createNamer(ownName?: string): (name: string, suffix?: string) => string {
+  const ownKey = ownName && clashKey(ownName);
+  const handedOut = new Set<string>();
+  const taken = { has: (key: string) => handedOut.has(key) || countNameHolders(key) > (key === ownKey ? 1 : 0) };
   return (name, suffix = '') => {
     const free = firstFreeName(name, suffix, taken);
-    taken.add(clashKey(free));
+    handedOut.add(clashKey(free));
     return free;
   };
 }
 
-/** Moves the files into place, then records them. If any step fails, none of them is added. */
+/** Moves the files into place, then records them. If any step fails, none is added. The caller announces them. */
 export function addDocuments(additions: readonly NewDocument[], beforeBatch?: () => void): Promise<PdfDocument[]> {
   return instances.runExclusively(async () => {
     const nameFor = createNamer();
@@ -56,7 +56,7 @@ export function addDocuments(additions: readonly NewDocument[], beforeBatch?: ()
       await attempt(erase(documents));
       throw error;
     }
-    showChanges(documents);
+    noteChanges(documents);
     return documents;
   });
 }
@@ -83,11 +83,14 @@ export function eraseDocuments(ids: readonly string[]): Promise<void> {
 }
 
 /** Resolves to undefined if the Document was deleted meanwhile. */
-function reviseDocument(id: string, revise: () => Partial<PdfDocument>): Promise<PdfDocument | undefined> {
+function reviseDocument(
+  id: string,
+  revise: (current: PdfDocument) => Partial<PdfDocument>,
+): Promise<PdfDocument | undefined> {
   return instances.runExclusively(async () => {
     const current = documentById(id);
     if (!current) return undefined;
-    const revised = { ...current, ...revise() };
+    const revised = { ...current, ...revise(current) };
     await documentTable.write([revised]);
     showChanges([revised]);
     return revised;
@@ -96,7 +99,10 @@ function reviseDocument(id: string, revise: () => Partial<PdfDocument>): Promise
 
 /** A name that clashes gets " (2)". Rejects with a PdfError if it cannot be saved. */
 export function renameDocument(id: string, name: string): Promise<PdfDocument | undefined> {
-  return reviseDocument(id, () => ({ name: createNamer(id)(cleanName(name)), updatedAt: new Date().toISOString() }));
+  return reviseDocument(id, (current) => ({
+    name: createNamer(current.name)(cleanName(name)),
+    updatedAt: new Date().toISOString(),
+  }));
 }
 
 export async function recordPageCount(id: string, pageCount: number): Promise<void> {

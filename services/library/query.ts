@@ -1,6 +1,6 @@
 import { RECENT_OUTPUT_COUNT } from '@/constants/limits';
 
-import { clashKey, compareKeys, foldForSearch, naturalKey } from '../names';
+import { compareKeys, foldForSearch, naturalKey } from '../names';
 import type { SortBy } from '../settings';
 import type { PdfDocument } from './document';
 
@@ -22,7 +22,6 @@ function cachedKey(keyOf: (name: string) => string): (document: PdfDocument) => 
   };
 }
 
-export const clashKeyOf = cachedKey(clashKey);
 const searchKeyOf = cachedKey(foldForSearch);
 const sortKeyOf = cachedKey(naturalKey);
 

@@ -43,7 +43,7 @@ export async function importOne(
     const facts = await pdfEngine.inspect({ path: scratchPath }, { signal });
     const [document] = await addDocuments(
       [{ ...facts, scratchPath, name, sizeBytes: copy.size, origin: 'imported', sourceJobId: null }],
-      () => throwIfCancelled(signal),
+      signal,
     );
     return { document, isRepeat: false };
   } catch (error) {

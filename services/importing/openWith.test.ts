@@ -7,7 +7,7 @@ const openedWith = (name) => offer(sample('two-pages.pdf', { name }), 'open-with
 
 async function launchWith(initialUrl) {
   const app = await launch();
-  const { Linking } = require('react-native');
+  const { Linking } = jest.requireActual('react-native');
   Linking.getInitialURL.mockResolvedValue(initialUrl);
   const imports = [];
   const listen = () => app.watchArrivals({ onFiles: (files) => imports.push(app.importFiles(files)) });

@@ -108,12 +108,20 @@ test('one job runs at a time, and a waiting one can be cancelled', async () => {
   expect(statuses()).toEqual(['done', 'cancelled', 'done']);
 });
 
-test('cancelling a running split removes every part', async () => {
+test.each(['writeBytes', 'move'])('cancelling a split at its first %s removes every part', async (call) => {
   const { id, finished } = app.startSplit(ten, { everyN: 1 });
-  whenWriting(() => app.cancelJob(id));
+  let cancelled;
+  whenWriting(() => (cancelled = app.cancelJob(id)), call);
   expect(await finished).toMatchObject({ status: 'cancelled', outputIds: [] });
+  await cancelled;
   expect(app.allDocuments()).toHaveLength(2);
   expectTidy(app);
+});
+
+test('a cancel that comes after the outputs are in Files does not disown them', async () => {
+  const started = app.startDeletePages(ten, [1], false);
+  whenWriting(() => app.cancelJob(started.id), 'delete');
+  expect(await summaryOf(started)).toEqual(['Ten_edited: 9']);
 });
 
 test('deleting an input ends the jobs that need it, and finished jobs keep its id', async () => {

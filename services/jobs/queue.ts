@@ -1,11 +1,11 @@
 import type { PdfInput, RunOptions, WrittenPdf } from '@/engine/contract';
-import { attempt, throwIfCancelled, toPdfError } from '@/platform/errors';
+import { attempt, toPdfError } from '@/platform/errors';
 import { fileStorage } from '@/platform/fileStorage';
 import { INSTANCE_ID, newId, newScratchPath } from '@/platform/paths';
 
 import { addDocuments, type NewDocument } from '../library/changes';
 import type { PdfDocument } from '../library/document';
-import { announceChanges, documentById } from '../library/store';
+import { allDocuments, announceChanges, documentById } from '../library/store';
 import { createSerialQueue } from '../serialQueue';
 import { requireSpaceFor } from '../space';
 import { recordJob, useJobs } from './history';
@@ -45,11 +45,9 @@ export interface JobPlan extends Pick<Job, 'type' | 'params'> {
 }
 
 interface ActiveJob {
-  job: Job;
-  controller: AbortController;
-  finished: Promise<Job>;
-  /** Set when the job is stopped because this input is being deleted. */
-  deletedInput?: number;
+  inputIds: readonly string[];
+  /** Resolves once the partial output is gone. */
+  stop(ending: Ending): Promise<void>;
 }
 
 type Ending = Pick<Job, 'status'> & Partial<Job>;
@@ -75,23 +73,30 @@ export function enqueueJob(plan: JobPlan): StartedJob {
     instanceId: INSTANCE_ID,
   };
   const controller = new AbortController();
-  let ended: Job | undefined;
+  let hasEnded = false;
+  let finish: (ended: Job) => void;
+  const finished = new Promise<Job>((resolve) => (finish = resolve));
 
-  async function end(ending: Ending): Promise<Job> {
-    const { deletedInput } = active;
-    const outcome = ending.status === 'cancelled' && deletedInput !== undefined ? fileDeleted(deletedInput) : ending;
-    ended = { ...job, ...outcome, finishedAt: new Date().toISOString() };
-    activeJobs.delete(job.id);
+  async function end(ending: Ending): Promise<void> {
+    if (hasEnded) return;
+    hasEnded = true;
+    const ended = { ...job, ...ending, finishedAt: new Date().toISOString() };
     await recordJob(ended);
-    return ended;
+    finish(ended);
   }
 
   void recordJob(job);
-  const finished = queue
-    .run(controller.signal, async () => void (await end(await run(job, plan, controller.signal))))
-    .then(() => ended ?? end({ status: 'cancelled' }));
-  const active: ActiveJob = { job, controller, finished };
-  activeJobs.set(job.id, active);
+  const tidied = queue
+    .run(controller.signal, async () => end(await run(job, plan, controller.signal)))
+    .finally(() => activeJobs.delete(job.id));
+
+  // The user is told at once, since removing thousands of parts takes a while. Outputs that are in Files stay.
+  async function stop(ending: Ending): Promise<void> {
+    controller.abort();
+    if (!allDocuments().some((document) => document.sourceJobId === job.id)) await end(ending);
+    await tidied;
+  }
+  activeJobs.set(job.id, { inputIds: job.inputIds, stop });
   return { id: job.id, finished };
 }
 
@@ -120,14 +125,13 @@ async function run(job: Job, plan: JobPlan, signal: AbortSignal): Promise<Ending
     await requireSpaceFor(plan.estimateBytes(documents));
     const written = await plan.write({ documents, inputs, options: { signal, onProgress }, newOutputPath });
     const additions = written.map((output) => toNewDocument(output, job));
-    const outputs = await addDocuments(additions, () => throwIfCancelled(signal));
+    const outputs = await addDocuments(additions, signal);
     announceChanges();
     if (plan.afterSaving) await attempt(plan.afterSaving());
     useJobs.setState({ progress: 1 });
     return { status: 'done', outputIds: outputs.map((output) => output.id) };
   } catch (error) {
     await Promise.all(scratchPaths.map((path) => attempt(fileStorage.remove(path))));
-    if (signal.aborted) return { status: 'cancelled' };
     const { reason, inputIndex } = toPdfError(error);
     return { status: 'failed', error: reason, failedInput: inputIndex ?? null };
   }
@@ -139,28 +143,21 @@ function toNewDocument({ path, ...facts }: JobOutput, job: Job): NewDocument {
   return { ...facts, scratchPath: path, origin, isEncrypted: isLocked, needsPassword: isLocked, sourceJobId: job.id };
 }
 
-async function stop(jobs: ActiveJob[]): Promise<void> {
-  for (const { controller } of jobs) controller.abort();
-  await Promise.all(jobs.map((active) => active.finished));
-}
-
 /** For a job that is pending or running. Resolves once its partial output is gone. */
-export function cancelJob(id: string): Promise<void> {
-  return stop([...activeJobs.values()].filter((active) => active.job.id === id));
+export async function cancelJob(id: string): Promise<void> {
+  await activeJobs.get(id)?.stop({ status: 'cancelled' });
 }
 
-export function cancelAllJobs(): Promise<void> {
-  return stop([...activeJobs.values()]);
+export async function cancelAllJobs(): Promise<void> {
+  await Promise.all(Array.from(activeJobs.keys(), cancelJob));
 }
 
 /** Ends, as "file-deleted", every job that still has to read one of these Documents. */
-export function stopJobsUsing(documentIds: readonly string[]): Promise<void> {
-  const affected: ActiveJob[] = [];
-  for (const active of activeJobs.values()) {
-    const position = active.job.inputIds.findIndex((id) => documentIds.includes(id));
-    if (position < 0) continue;
-    active.deletedInput = position;
-    affected.push(active);
-  }
-  return stop(affected);
+export async function stopJobsUsing(documentIds: readonly string[]): Promise<void> {
+  const deleted = new Set(documentIds);
+  const stops = Array.from(activeJobs.values(), ({ inputIds, stop }) => {
+    const position = inputIds.findIndex((id) => deleted.has(id));
+    return position < 0 ? undefined : stop(fileDeleted(position));
+  });
+  await Promise.all(stops);
 }

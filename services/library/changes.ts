@@ -1,4 +1,4 @@
-import { attempt } from '@/platform/errors';
+import { attempt, throwIfCancelled } from '@/platform/errors';
 import { fileStorage } from '@/platform/fileStorage';
 import { instances } from '@/platform/instances';
 import { newId, shareFolderOf } from '@/platform/paths';
@@ -36,7 +36,7 @@ export function createNamer(ownName?: string): (name: string, suffix?: string) =
 }
 
 /** Moves the files into place, then records them. If any step fails, none is added. The caller announces them. */
-export function addDocuments(additions: readonly NewDocument[], beforeBatch?: () => void): Promise<PdfDocument[]> {
+export function addDocuments(additions: readonly NewDocument[], signal: AbortSignal): Promise<PdfDocument[]> {
   return instances.runExclusively(async () => {
     const nameFor = createNamer();
     const now = new Date().toISOString();
@@ -48,10 +48,14 @@ export function addDocuments(additions: readonly NewDocument[], beforeBatch?: ()
     const documents = moves.map((move) => move.document);
     try {
       for (const batch of inBatches(moves)) {
-        beforeBatch?.();
-        for (const { scratchPath, document } of batch) await fileStorage.move(scratchPath, document.uri);
+        throwIfCancelled(signal);
+        const moving = batch.map(({ scratchPath, document }) => fileStorage.move(scratchPath, document.uri));
+        // No move may still be on its way when a failure takes the others back.
+        await Promise.allSettled(moving);
+        await Promise.all(moving);
         await documentTable.write(batch.map((move) => move.document));
       }
+      throwIfCancelled(signal);
     } catch (error) {
       await attempt(erase(documents));
       throw error;

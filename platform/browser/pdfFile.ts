@@ -20,7 +20,9 @@ let library: Promise<{ pdfjs: Pdfjs; worker: PDFWorker }> | undefined;
 
 async function loadLibrary() {
   const pdfjs = await packed().loadPdfjs();
-  return { pdfjs, worker: pdfjs.PDFWorker.create({ port: startWorker(packed().pdfjsWorkerSource) }) };
+  const port = startWorker(packed().pdfjsWorkerSource);
+  // Its warnings can quote from the file.
+  return { pdfjs, worker: pdfjs.PDFWorker.create({ port, verbosity: pdfjs.VerbosityLevel.ERRORS }) };
 }
 
 class PackedDataFactory {

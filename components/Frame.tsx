@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useRef, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, COLUMN_WIDTH, GUTTER, SPACE } from '@/constants/theme';
@@ -10,6 +10,9 @@ import { paletteStyles } from '@/hooks/usePalette';
 import { GlyphButton } from './Buttons';
 import { Gradient } from './Gradient';
 import { Words } from './Words';
+
+/** A phone on its side. */
+const SHORT_WINDOW = 480;
 
 interface MastheadProps {
   title: string;
@@ -23,11 +26,9 @@ interface MastheadProps {
 export function Masthead({ title, subtitle, large, onBack, onClose, actions }: MastheadProps): ReactElement {
   const styles = useStyles();
   const keyboardOpen = useKeyboardOpen();
+  const cramped = useWindowDimensions().height < SHORT_WINDOW || keyboardOpen;
   return (
-    <Gradient
-      name="header"
-      style={[styles.masthead, (onBack ?? onClose) && styles.withButton, keyboardOpen && styles.slim]}
-    >
+    <Gradient name="header" style={[styles.masthead, (onBack ?? onClose) && styles.withButton, cramped && styles.slim]}>
       {onBack && <GlyphButton label="Back" glyph="chevron-back" onGradient onPress={onBack} />}
       {onClose && <GlyphButton label="Close" glyph="close" onGradient onPress={onClose} />}
       <View style={styles.titles}>
@@ -64,18 +65,25 @@ export function Frame({ header, footer, dock, wide, children }: FrameProps): Rea
 
   return (
     // The keyboard covers the home bar, so that inset is taken back while it is open.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
-      <View
-        style={[
-          styles.column,
-          !wide && styles.narrow,
-          { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: homeBar },
-        ]}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      style={[styles.page, { paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.column, !wide && styles.narrow, { paddingTop: top, paddingBottom: homeBar }]}>
         {header}
         <View style={styles.content}>{children}</View>
         {dock}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {footer}
+          </ScrollView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -114,10 +122,12 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: 18,
   },
   withButton: { paddingLeft: SPACE.md, gap: 12 },
-  slim: { minHeight: 0, paddingVertical: SPACE.xs },
+  slim: { minHeight: 52, paddingVertical: SPACE.xs },
   titles: { flex: 1 },
   onGradient: { color: BRAND.onGradient },
-  footer: { gap: SPACE.sm, padding: GUTTER, borderTopWidth: 1, borderTopColor: palette.border },
+  // Several warnings in large text scroll here rather than push the form off the screen.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '55%', borderTopWidth: 1, borderTopColor: palette.border },
+  footerContent: { gap: SPACE.sm, padding: GUTTER },
   body: { gap: 12, padding: GUTTER, paddingBottom: SPACE.lg },
   panel: {
     gap: 12,

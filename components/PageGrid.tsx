@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, COLUMN_WIDTH, GUTTER, SPACE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
@@ -87,7 +88,8 @@ export function PageGrid({ path, password, pageCount, header, selection, noteOf 
   const styles = useStyles();
   const source = usePageSource(path, password);
   const pages = useMemo(() => Array.from({ length: pageCount }, (_, index) => index + 1), [pageCount]);
-  const gridWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (GUTTER - CELL_PADDING);
+  const { left, right } = useSafeAreaInsets();
+  const gridWidth = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 2 * (GUTTER - CELL_PADDING);
   const width = Math.floor(gridWidth / GRID_COLUMNS) - 2 * (CELL_PADDING + CELL_BORDER);
 
   return (

@@ -4,7 +4,7 @@ import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 
 import { queryDocuments, useAllDocuments, useSettings, type OriginFilter, type PdfDocument } from '@/services';
 
 import { BlankPage } from '../Blank';
-import { useRowStyles } from './rowStyles';
+import { useCardStyles } from './cardStyles';
 
 interface DocumentQuery {
   found: PdfDocument[];
@@ -31,7 +31,7 @@ interface DocumentListProps {
 }
 
 export function DocumentList({ query: { found, search, key }, drawRow }: DocumentListProps): ReactElement {
-  const styles = useRowStyles();
+  const styles = useCardStyles();
   const list = useRef<FlashListRef<PdfDocument>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [key]);
 

@@ -9,7 +9,7 @@ import { hapticTick, Tick } from '../Choices';
 import { Tappable } from '../Tappable';
 import { presentDocumentMenu, previewDocument } from './actions';
 import { DocumentLines, PdfTile, spokenDocument } from './DocumentLines';
-import { useRowStyles } from './rowStyles';
+import { useCardStyles } from './cardStyles';
 
 interface DocumentRowProps {
   document: PdfDocument;
@@ -20,7 +20,7 @@ interface DocumentRowProps {
 
 /** A tap previews the file; the dots open its menu. */
 export function DocumentRow({ document, tileSize, onLongPress, style }: DocumentRowProps): ReactElement {
-  const styles = useRowStyles();
+  const styles = useCardStyles();
   const navigation = useRoutes();
   return (
     <View style={style}>
@@ -52,7 +52,7 @@ interface TickRowProps {
 }
 
 export function TickRow({ label, on, position, onPress, children }: TickRowProps): ReactElement {
-  const styles = useRowStyles();
+  const styles = useCardStyles();
   const press = (): void => {
     hapticTick();
     onPress();

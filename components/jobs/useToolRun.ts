@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useRoutes } from '@/hooks/useRoutes';
@@ -69,5 +69,6 @@ export function useToolRun(afterDone?: (job: Job) => void): ToolRun {
     void finished.then(conclude);
   }
 
-  return { job, failed, begin, forgetFailure: () => setFailed(undefined) };
+  const forgetFailure = useCallback(() => setFailed(undefined), []);
+  return { job, failed, begin, forgetFailure };
 }

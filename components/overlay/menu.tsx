@@ -60,7 +60,7 @@ export function presentMenu(heading: { title: string; subtitle?: string }, group
 }
 
 const useStyles = paletteStyles((palette) => ({
-  line: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  line: { minHeight: 48, paddingVertical: SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   title: { flex: 1 },
   laterGroup: { paddingTop: 12, borderTopWidth: 1, borderTopColor: palette.border },
 }));

@@ -1,5 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BRAND, COLUMN_WIDTH, SPACE } from '@/constants/theme';
@@ -18,7 +26,9 @@ interface SurfaceProps {
   children: ReactNode;
 }
 
-function dialogProps(title: string): object {
+function useDialogProps(title: string): object {
+  // A phone's screen reader is not told of a new view, as it is of a native modal.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return onlyOnWeb({ role: 'dialog', 'aria-modal': true, 'aria-label': title });
 }
 
@@ -39,7 +49,7 @@ export function BottomSheet({ title, subtitle, onDismiss, children }: SurfacePro
   return (
     <View style={[styles.bottom, { paddingTop: top + SPACE.lg }]}>
       <Scrim opacity={arrival} onPress={onDismiss} />
-      <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]} {...dialogProps(title)}>
+      <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]} {...useDialogProps(title)}>
         <View style={styles.sheetHead}>
           <View style={styles.titles}>
             <Words size="title" headingLevel={2} numberOfLines={3} maxFontSizeMultiplier={1.4}>
@@ -67,7 +77,7 @@ export function CenterDialog({ title, subtitle, children }: Omit<SurfaceProps, '
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Scrim opacity={arrival} />
       <View style={[styles.center, { paddingTop: top + SPACE.md }]}>
-        <View style={styles.dialog} {...dialogProps(title)}>
+        <View style={styles.dialog} {...useDialogProps(title)}>
           <ScrollView contentContainerStyle={styles.dialogBody} keyboardShouldPersistTaps="handled">
             <View style={styles.dialogTitles}>
               <Words size="title" headingLevel={2}>
@@ -91,7 +101,7 @@ export function FullSheet({
   children,
 }: SurfaceProps & { footer?: ReactNode }): ReactElement {
   return (
-    <View style={useStyles().fill} {...dialogProps(title)}>
+    <View style={useStyles().fill} {...useDialogProps(title)}>
       <Frame header={<Masthead title={title} subtitle={subtitle} onClose={onDismiss} />} footer={footer}>
         {children}
       </Frame>

@@ -26,7 +26,10 @@ export async function tourEveryScreen(
   copySample('rich-alpha.pdf', join(scratch, 'Scans/Forms.pdf'));
   await app.pick('Add folder', join(scratch, 'Scans'));
   await stop('folder', 'Import 5 PDFs');
+  const releaseImport = await app.holdWork();
   await app.tap('Import 5 PDFs');
+  await stop('importing', 'Importing 1 of 5');
+  await releaseImport();
   await stop('files-imported', "4 imported, 1 couldn't be read");
   await app.tap('Details');
   await stop('import-report', 'All (5)');
@@ -80,7 +83,10 @@ export async function tourEveryScreen(
   await stop('split-fault', '40');
   await app.field('Page ranges').fill('1-2, 4, 7-9');
   await stop('split', /^Makes 3 files/);
+  const releaseJob = await app.holdWork();
   await app.tap('Run');
+  await stop('job', 'Splitting…');
+  await releaseJob();
   await stop('result-many', 'Your PDF is split');
 
   await app.tap('Done');

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { askToProceed } from '@/components/overlay';
 import { PageGrid } from '@/components/PageGrid';
 import { counted } from '@/components/phrases';
-import { SingleSource, WhenOpened, type OpenedSource } from '@/features/importing';
+import { PagedSource, type OpenedSource } from '@/features/importing';
 import type { RouteProps } from '@/hooks/useRoutes';
 import { useSelection } from '@/hooks/useSelection';
 import { startDeletePages, useSettings } from '@/services';
@@ -55,8 +55,8 @@ function DeletePagesForm({ source }: { source: OpenedSource }): ReactElement {
 
 export function DeletePagesScreen({ route: { params } }: RouteProps<'DeletePages'>): ReactElement {
   return (
-    <SingleSource tool="DeletePages" {...params}>
-      {(chosen) => <WhenOpened source={chosen}>{(source) => <DeletePagesForm source={source} />}</WhenOpened>}
-    </SingleSource>
+    <PagedSource tool="DeletePages" {...params}>
+      {(source) => <DeletePagesForm source={source} />}
+    </PagedSource>
   );
 }

@@ -9,7 +9,7 @@ import { askToDelete } from '@/components/documents/actions';
 import { DocumentLines, PdfTile, spokenDocument } from '@/components/documents/DocumentLines';
 import { DocumentList, useDocumentQuery } from '@/components/documents/DocumentList';
 import { DocumentRow, TickRow } from '@/components/documents/rows';
-import { useRowStyles } from '@/components/documents/rowStyles';
+import { useCardStyles } from '@/components/documents/cardStyles';
 import { SearchField } from '@/components/Fields';
 import { Frame, Masthead } from '@/components/Frame';
 import { useOverlayOpen } from '@/components/overlay';
@@ -35,12 +35,12 @@ const BrowsingRow = memo(function BrowsingRow({
   document: PdfDocument;
   onHold: (id: string) => void;
 }) {
-  const rowStyles = useRowStyles();
+  const cardStyles = useCardStyles();
   return (
     <DocumentRow
       document={document}
       onLongPress={() => onHold(document.id)}
-      style={[rowStyles.card, rowStyles.spaced]}
+      style={[cardStyles.card, cardStyles.spaced]}
     />
   );
 });
@@ -159,10 +159,12 @@ function FilledLibrary({ documents }: { documents: readonly PdfDocument[] }): Re
 
   return (
     <Frame header={header} dock={!keyboardOpen && !selecting && <ImportTray />} footer={!keyboardOpen && footer}>
-      <View style={styles.search}>
-        <SearchField value={search} onChange={setSearch} />
+      <View style={styles.finders}>
+        <View style={styles.search}>
+          <SearchField value={search} onChange={setSearch} />
+        </View>
+        <FilterChips origin={origin} onChange={setOrigin} />
       </View>
-      <FilterChips origin={origin} onChange={setOrigin} />
       <DocumentList query={query} drawRow={drawRow} />
     </Frame>
   );
@@ -181,5 +183,7 @@ export function FilesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: SPACE.xs },
+  // They share a line where there is room, as on a phone on its side.
+  finders: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingTop: SPACE.sm },
+  search: { flexGrow: 1, flexBasis: 280, paddingHorizontal: GUTTER, paddingVertical: 2 },
 });

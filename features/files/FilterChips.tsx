@@ -24,7 +24,7 @@ export function FilterChips({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="group" aria-label="Filter">
+    <View role="group" aria-label="Filter" style={styles.group}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -52,6 +52,7 @@ export function FilterChips({
 }
 
 const useStyles = paletteStyles((palette) => ({
+  group: { maxWidth: '100%' },
   chips: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 2 },
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {

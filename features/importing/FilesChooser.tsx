@@ -6,7 +6,7 @@ import { PushButton } from '@/components/Buttons';
 import { DocumentLines, spokenDocument } from '@/components/documents/DocumentLines';
 import { DocumentList, useDocumentQuery } from '@/components/documents/DocumentList';
 import { TickRow } from '@/components/documents/rows';
-import { useRowStyles } from '@/components/documents/rowStyles';
+import { useCardStyles } from '@/components/documents/cardStyles';
 import { SearchField } from '@/components/Fields';
 import { Glyph } from '@/components/Glyph';
 import { FullSheet } from '@/components/overlay';
@@ -44,7 +44,7 @@ interface FilesChooserProps {
 
 export function FilesChooser({ many, onChosen, onDismiss }: FilesChooserProps): ReactElement {
   const styles = useStyles();
-  const rowStyles = useRowStyles();
+  const cardStyles = useCardStyles();
   const [search, setSearch] = useState('');
   const { chosen, flip } = useSelection<string>();
   const positions = useMemo(() => positionsOf(chosen), [chosen]);
@@ -71,8 +71,8 @@ export function FilesChooser({ many, onChosen, onDismiss }: FilesChooserProps): 
         {face}
       </TickRow>
     ) : (
-      <Tappable label={label} onPress={() => onChosen([document])} style={[rowStyles.card, rowStyles.spaced]}>
-        <View style={[rowStyles.main, rowStyles.tick]}>
+      <Tappable label={label} onPress={() => onChosen([document])} style={[cardStyles.card, cardStyles.spaced]}>
+        <View style={[cardStyles.main, cardStyles.tick]}>
           {face}
           <Glyph name="chevron-forward" />
         </View>

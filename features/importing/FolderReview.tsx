@@ -6,7 +6,7 @@ import { BlankPage } from '@/components/Blank';
 import { PushButton } from '@/components/Buttons';
 import { ClippedName, PdfTile } from '@/components/documents/DocumentLines';
 import { TickRow } from '@/components/documents/rows';
-import { useRowStyles } from '@/components/documents/rowStyles';
+import { useCardStyles } from '@/components/documents/cardStyles';
 import { Notice } from '@/components/Notice';
 import { FullSheet } from '@/components/overlay';
 import { counted, sizePhrase } from '@/components/phrases';
@@ -29,7 +29,7 @@ export function FolderReview({
   onChosen,
   onDismiss,
 }: FolderReviewProps): ReactElement {
-  const rowStyles = useRowStyles();
+  const cardStyles = useCardStyles();
   const selection = useSelection(files);
   const ticked = files.filter((file) => selection.chosen.has(file));
   const skipped = skippedFolders > 0 && (
@@ -68,7 +68,7 @@ export function FolderReview({
       </View>
       <FlashList
         data={files}
-        contentContainerStyle={rowStyles.list}
+        contentContainerStyle={cardStyles.list}
         renderItem={({ item: file }) => (
           <TickRow
             label={file.folder ? `${file.name}, in ${file.folder}` : file.name}

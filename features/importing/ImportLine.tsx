@@ -31,6 +31,7 @@ const STATE_MARKS: Record<ImportState['kind'], { name: GlyphName; tone: Tone }> 
 };
 
 function LineAction({ row: { id, name, state } }: { row: ImportRow }): ReactElement | null {
+  const styles = useStyles();
   const document = useDocumentById(state.kind === 'imported' ? state.documentId : undefined);
   if (isUnderWay(state)) return <GlyphButton label={`Cancel ${name}`} glyph="close" onPress={() => cancelImport(id)} />;
   if (state.kind === 'repeat') {
@@ -41,7 +42,7 @@ function LineAction({ row: { id, name, state } }: { row: ImportRow }): ReactElem
   }
   if (!document?.isEncrypted) return null;
   return (
-    <View accessible role="img" aria-label="Locked" style={{ padding: 14 }}>
+    <View accessible role="img" aria-label="Locked" style={styles.lock}>
       <Glyph name="lock-closed" size={16} tone="warning" />
     </View>
   );
@@ -89,4 +90,5 @@ const useStyles = paletteStyles((palette) => ({
   },
   lines: { flex: 1, gap: 1 },
   action: { maxWidth: '45%' },
+  lock: { padding: 14 },
 }));

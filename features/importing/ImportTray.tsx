@@ -19,6 +19,8 @@ import { importHeadline } from './importWording';
 /** More than these are in the full report. */
 const TRAY_LINES = 12;
 const TRAY_SHARE_OF_WINDOW = 0.24;
+/** In a window shorter than this, at normal text size, the lines would crowd out the screen's own list. */
+const ROOMY_HEIGHT = 600;
 
 let traysInView = 0;
 
@@ -34,19 +36,26 @@ function dismissIfAllArrived(): void {
 
 function TrayCard({ rows }: { rows: readonly ImportRow[] }): ReactElement {
   const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * TRAY_SHARE_OF_WINDOW;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = rows.length === 1 || height / fontScale >= ROOMY_HEIGHT;
   const { remaining, fraction, failed, cancelled } = summarizeImports(rows);
   const tone = failed + cancelled > 0 ? 'warning' : 'success';
   const current = rows.find((row) => isUnderWay(row.state));
   const failures = rows.filter((row) => row.state.kind === 'failed');
   const others = rows.filter((row) => row.state.kind !== 'failed' && needsAttention(row));
-  const lines = [...(current ? [current] : []), ...failures, ...others].slice(0, TRAY_LINES);
+  const lines = [...(current ? [current] : []), ...failures, ...others].slice(0, hasRoom ? TRAY_LINES : 0);
 
   return (
     <View role="region" aria-label="Imports" style={styles.tray}>
       <View style={styles.head}>
         {remaining === 0 && <Glyph name={NOTICE_GLYPHS[tone]} size={22} tone={tone} />}
-        <Words size="name" role="status" aria-live={remaining > 0 ? 'off' : 'polite'} style={styles.headline}>
+        <Words
+          size="name"
+          maxFontSizeMultiplier={1.4}
+          role="status"
+          aria-live={remaining > 0 ? 'off' : 'polite'}
+          style={styles.headline}
+        >
           {importHeadline(rows)}
         </Words>
         <View style={styles.buttons}>
@@ -63,7 +72,7 @@ function TrayCard({ rows }: { rows: readonly ImportRow[] }): ReactElement {
           <Meter label="Overall progress" fraction={fraction} />
         </View>
       )}
-      <ScrollView style={{ maxHeight }}>
+      <ScrollView style={{ maxHeight: height * TRAY_SHARE_OF_WINDOW }}>
         {lines.map((row) => (
           // The line of the file in hand stays put as files pass through it.
           <ImportLine key={row === current ? 'current' : row.id} row={row} />
@@ -107,6 +116,7 @@ export function ImportTray({ earlier }: TrayProps): ReactElement | null {
 export function useToolImports(): { dock: ReactElement; isImporting: boolean } {
   const [earlier] = useState(() => new Set(useImports.getState().rows.map((row) => row.id)));
   const isImporting = useImports(({ rows }) => rows.some((row) => isUnderWay(row.state) && !earlier.has(row.id)));
+  useEffect(() => dismissIfAllArrived, []);
   return { dock: <ImportTray earlier={earlier} />, isImporting };
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BlankPage } from '@/components/Blank';
 import { PushButton } from '@/components/Buttons';
 import { DocumentLines, PdfTile } from '@/components/documents/DocumentLines';
-import { useRowStyles } from '@/components/documents/rowStyles';
+import { useCardStyles } from '@/components/documents/cardStyles';
 import { ScrollingBody } from '@/components/Frame';
 import { ToolFrame, type ToolShell } from '@/components/jobs/ToolFrame';
 import { useToolRun } from '@/components/jobs/useToolRun';
@@ -30,7 +30,7 @@ export interface ChosenSource {
 }
 
 function SourceCard({ document, onChange }: { document: PdfDocument; onChange: () => void }): ReactElement {
-  const styles = useRowStyles();
+  const styles = useCardStyles();
   return (
     <View style={styles.card}>
       <View style={styles.main}>
@@ -94,8 +94,7 @@ interface WhenOpenedProps {
   children: (source: OpenedSource) => ReactNode;
 }
 
-/** For tools that show pages: asks for the password first, where one is needed. */
-export function WhenOpened({ source, children }: WhenOpenedProps): ReactNode {
+function WhenOpened({ source, children }: WhenOpenedProps): ReactNode {
   const { document, shell, card } = source;
   const [password, setPassword] = useState<string>();
 
@@ -117,4 +116,12 @@ export function WhenOpened({ source, children }: WhenOpenedProps): ReactNode {
     );
   }
   return children({ ...source, input: { documentId: document.id, password }, pageCount: document.pageCount });
+}
+
+/** SingleSource for tools that show pages: it asks for the password first, where one is needed. */
+export function PagedSource({
+  children,
+  ...choice
+}: Omit<SingleSourceProps, 'children'> & Pick<WhenOpenedProps, 'children'>): ReactElement {
+  return <SingleSource {...choice}>{(source) => <WhenOpened source={source}>{children}</WhenOpened>}</SingleSource>;
 }

@@ -3,4 +3,4 @@ export { ImportTray, useToolImports } from './ImportTray';
 export { BLANK_ENTRY, EMPTY_REFUSAL, judgePassword, type PasswordEntry } from './passwordEntry';
 export { ForgotPassword, PasswordEntryField, PasswordPrompt } from './PasswordPrompt';
 export { requestDocuments } from './requestDocuments';
-export { SingleSource, WhenOpened, type ChosenSource, type OpenedSource } from './SingleSource';
+export { PagedSource, SingleSource, type ChosenSource, type OpenedSource } from './SingleSource';

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type FlatList } from 'react-native';
 
 import { Blank } from '@/components/Blank';
@@ -66,25 +66,37 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
     'The PDFs stay in Files, but their order is lost.',
   );
 
-  function moveSlot(slot: MergeSlot, to: number): void {
+  // These keep their identity, so that typing in one field does not redraw every row.
+  const moveSlot = useCallback((slot: MergeSlot, to: number) => {
     setSlots((before) => withSlotMoved(before, slot.key, to));
     setHasHandiwork(true);
-    AccessibilityInfo.announceForAccessibility(`Moved to ${to + 1} of ${slots.length}`);
-  }
+    AccessibilityInfo.announceForAccessibility(`Moved to place ${to + 1}`);
+  }, []);
+  const { forgetFailure } = run;
+  const removeSlot = useCallback(
+    (slot: MergeSlot) => {
+      forgetFailure();
+      setSlots((before) => before.filter(({ key }) => key !== slot.key));
+      AccessibilityInfo.announceForAccessibility('Removed from the list');
+    },
+    [forgetFailure],
+  );
 
-  function removeSlot(slot: MergeSlot): void {
-    run.forgetFailure();
-    setSlots((before) => before.filter(({ key }) => key !== slot.key));
-    AccessibilityInfo.announceForAccessibility('Removed from the list');
+  /** The passwords accepted so far. If one of these files is refused, its row is brought into view instead. */
+  async function checkOrReveal(locked: PdfDocument[]): Promise<Map<string, string> | undefined> {
+    const accepted = await passwords.check(locked);
+    const refused = locked.find(({ id }) => !accepted.has(id));
+    if (!refused) return accepted;
+    list.current?.scrollToIndex({ index: slots.findIndex((slot) => slot.documentId === refused.id) });
+    return undefined;
   }
 
   async function mergeList(): Promise<void> {
     if (!name.success) return;
     setIsChecking(true);
-    const accepted = await passwords.check(passwords.waiting);
+    const accepted = await checkOrReveal(passwords.waiting);
     setIsChecking(false);
-    const blocked = documents.findIndex((document) => document.needsPassword && !accepted.has(document.id));
-    if (blocked >= 0) return list.current?.scrollToIndex({ index: blocked });
+    if (!accepted) return;
     const inputs = documents.map(({ id }) => ({ documentId: id, password: accepted.get(id) }));
     run.begin(() => startMerge(inputs, name.data));
   }
@@ -96,16 +108,19 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
     const culpritId = run.failed?.inputIds[run.failed.failedInput ?? -1];
     return (
       <SlotRow
+        slot={slot}
         document={document}
         index={slots.indexOf(slot)}
         count={slots.length}
         {...grip}
         faulty={!document || isRefused(document) || document.id === culpritId}
 
-        onMove={(to) => moveSlot(slot, to)}
-        onRemove={() => removeSlot(slot)}
+        onMove={moveSlot}
+        onRemove={removeSlot}
       >
-        {document?.needsPassword && <SlotPassword document={document} passwords={passwords} />}
+        {document?.needsPassword && (
+          <SlotPassword document={document} passwords={passwords} onCheck={() => checkOrReveal([document])} />
+        )}
       </SlotRow>
     );
   }

@@ -93,7 +93,7 @@ export function ReorderList({ slots, drawSlot, onMove, ...list }: ReorderListPro
         {...list}
         data={slots}
         CellRendererComponent={SlotCell}
-        renderItem={({ item, index }) => drawSlot(item, { lifted: index === held, onGrab: () => setHeld(index) })}
+        renderItem={({ item, index }) => drawSlot(item, { lifted: index === held, onGrab: setHeld })}
       />
     </div>
   );

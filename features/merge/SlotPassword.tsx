@@ -11,15 +11,14 @@ import type { PdfDocument } from '@/services';
 
 import type { MergePasswords } from './useMergePasswords';
 
-export function SlotPassword({
-  document,
-  passwords,
-}: {
+interface SlotPasswordProps {
   document: PdfDocument;
   passwords: MergePasswords;
-}): ReactElement {
+  onCheck: () => void;
+}
+
+export function SlotPassword({ document, passwords, onCheck }: SlotPasswordProps): ReactElement {
   const entry = passwords.entryOf(document);
-  const checkEntry = (): void => void passwords.check([document]);
 
   if (entry.status === 'accepted') {
     return (
@@ -38,7 +37,7 @@ export function SlotPassword({
         spokenLabel={`Password for ${document.name}`}
         entry={entry}
         onChange={(changed) => passwords.change(document, changed)}
-        onSubmit={checkEntry}
+        onSubmit={onCheck}
       />
       {passwords.waiting.length > 1 && (
         <TickBox
@@ -53,7 +52,7 @@ export function SlotPassword({
         look="tinted"
         compact
         busy={entry.status === 'checking'}
-        onPress={checkEntry}
+        onPress={onCheck}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -14,35 +14,37 @@ import { paletteStyles } from '@/hooks/usePalette';
 import { useRoutes } from '@/hooks/useRoutes';
 import type { PdfDocument } from '@/services';
 
+import type { MergeSlot } from './mergeOrder';
 import type { SlotGrip } from './reorderListProps';
 
 const SWIPE_TO_REMOVE = 96;
 
 interface SlotRowProps extends SlotGrip {
+  slot: MergeSlot;
   /** Undefined once the file is deleted. */
   document?: PdfDocument;
   index: number;
   count: number;
   faulty: boolean;
-  onMove: (to: number) => void;
-  onRemove: () => void;
+  onMove: (slot: MergeSlot, to: number) => void;
+  onRemove: (slot: MergeSlot) => void;
   children?: ReactNode;
 }
 
 /** One list serves the row's menu, its screen-reader actions and its keys. */
-function slotActions({ index, count, onMove, onRemove }: SlotRowProps): (MenuEntry & { key: string })[] {
+function slotActions({ slot, index, count, onMove, onRemove }: SlotRowProps): (MenuEntry & { key: string })[] {
   const earlier = [
-    { key: 'Home', title: 'Move to top', glyph: 'arrow-up-circle-outline', act: () => onMove(0) },
-    { key: 'ArrowUp', title: 'Move up', glyph: 'arrow-up-outline', act: () => onMove(index - 1) },
+    { key: 'Home', title: 'Move to top', glyph: 'arrow-up-circle-outline', act: () => onMove(slot, 0) },
+    { key: 'ArrowUp', title: 'Move up', glyph: 'arrow-up-outline', act: () => onMove(slot, index - 1) },
   ] as const;
   const later = [
-    { key: 'ArrowDown', title: 'Move down', glyph: 'arrow-down-outline', act: () => onMove(index + 1) },
-    { key: 'End', title: 'Move to bottom', glyph: 'arrow-down-circle-outline', act: () => onMove(count - 1) },
+    { key: 'ArrowDown', title: 'Move down', glyph: 'arrow-down-outline', act: () => onMove(slot, index + 1) },
+    { key: 'End', title: 'Move to bottom', glyph: 'arrow-down-circle-outline', act: () => onMove(slot, count - 1) },
   ] as const;
   return [
     ...(index > 0 ? earlier : []),
     ...(index < count - 1 ? later : []),
-    { key: 'Delete', title: 'Remove', glyph: 'remove-circle-outline', destructive: true, act: onRemove },
+    { key: 'Delete', title: 'Remove', glyph: 'remove-circle-outline', destructive: true, act: () => onRemove(slot) },
   ];
 }
 
@@ -54,8 +56,8 @@ function RemovalBackdrop(): ReactElement {
   );
 }
 
-export function SlotRow(props: SlotRowProps): ReactElement {
-  const { document, index, count, lifted, faulty, onGrab, onRemove, children } = props;
+export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
+  const { slot, document, index, count, lifted, faulty, onGrab, onRemove, children } = props;
   const styles = useStyles();
   const navigation = useRoutes();
   const name = document?.name ?? 'file deleted';
@@ -88,19 +90,19 @@ export function SlotRow(props: SlotRowProps): ReactElement {
       rightThreshold={SWIPE_TO_REMOVE}
       // A touch on the handle is a drag, never a swipe.
       hitSlop={{ left: -TOUCH_TARGET }}
-      onSwipeableOpen={onRemove}
+      onSwipeableOpen={() => onRemove(slot)}
       containerStyle={[styles.slot, lifted && styles.lifted]}
     >
       <View role="group" aria-label={name} style={[styles.card, faulty && styles.faulty]}>
         <View style={styles.head}>
           <View
             style={styles.handle}
-            {...(Platform.OS !== 'web' && { onTouchStart: onGrab, 'aria-hidden': true })}
+            {...(Platform.OS !== 'web' && { onTouchStart: () => onGrab(index), 'aria-hidden': true })}
             {...onlyOnWeb({
               role: 'button',
               tabIndex: 0,
               'aria-label': `Reorder ${name}`,
-              onPointerDown: (event: PointerEvent) => event.button === 0 && onGrab(),
+              onPointerDown: (event: PointerEvent) => event.button === 0 && onGrab(index),
               onKeyDown: actOnKey,
             })}
           >
@@ -118,7 +120,7 @@ export function SlotRow(props: SlotRowProps): ReactElement {
       </View>
     </Swipeable>
   );
-}
+});
 
 const useStyles = paletteStyles((palette) => ({
   slot: { marginBottom: SPACE.sm, borderRadius: 14 },

@@ -6,7 +6,7 @@ import type { MergeSlot } from './mergeOrder';
 export interface SlotGrip {
   lifted: boolean;
   /** For the row's handle to call when it is touched. */
-  onGrab: () => void;
+  onGrab: (index: number) => void;
 }
 
 export interface ReorderListProps extends Pick<

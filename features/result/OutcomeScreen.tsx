@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ButtonRow, PushButton } from '@/components/Buttons';
 import { everydayEntries } from '@/components/documents/actions';
 import { DeletedLines, DocumentLines, PdfTile } from '@/components/documents/DocumentLines';
-import { useRowStyles } from '@/components/documents/rowStyles';
+import { useCardStyles } from '@/components/documents/cardStyles';
 import { Frame, Masthead, Panel } from '@/components/Frame';
 import { GlyphTile } from '@/components/Glyph';
 import { JOB_LOOKS } from '@/components/jobs/jobLooks';
@@ -70,7 +70,7 @@ export function OutcomeScreen({ navigation, route }: RouteProps<'Result'>): Reac
       <FlashList
         data={outputIds}
         keyExtractor={String}
-        contentContainerStyle={useRowStyles().list}
+        contentContainerStyle={useCardStyles().list}
         ListHeaderComponent={job && <Applause job={job} />}
         renderItem={({ item }) => <OutputCard id={item} alone={outputIds.length === 1} />}
       />

@@ -6,7 +6,7 @@ import { TextField } from '@/components/Fields';
 import { ToolFrame, UnlockedOutputNotice } from '@/components/jobs/ToolFrame';
 import { PageGrid } from '@/components/PageGrid';
 import { Words } from '@/components/Words';
-import { SingleSource, WhenOpened, type OpenedSource } from '@/features/importing';
+import { PagedSource, type OpenedSource } from '@/features/importing';
 import { paletteStyles } from '@/hooks/usePalette';
 import type { RouteProps } from '@/hooks/useRoutes';
 import { useSelection } from '@/hooks/useSelection';
@@ -107,9 +107,9 @@ function SplitForm({ source }: { source: OpenedSource }): ReactElement {
 
 export function SplitScreen({ route: { params } }: RouteProps<'Split'>): ReactElement {
   return (
-    <SingleSource tool="Split" {...params}>
-      {(chosen) => <WhenOpened source={chosen}>{(source) => <SplitForm source={source} />}</WhenOpened>}
-    </SingleSource>
+    <PagedSource tool="Split" {...params}>
+      {(source) => <SplitForm source={source} />}
+    </PagedSource>
   );
 }
 

@@ -2,7 +2,7 @@ import { GUTTER, SPACE } from '@/constants/theme';
 import { paletteStyles } from '@/hooks/usePalette';
 
 /** The card that a file sits in, in every list. */
-export const useRowStyles = paletteStyles((palette) => ({
+export const useCardStyles = paletteStyles((palette) => ({
   list: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   card: {
     flexDirection: 'row',

@@ -104,6 +104,14 @@ it('follows every form of destination', async () => {
   expect(structureOf(await without(source, [3])).links[1]).toEqual([0]);
 });
 
+it('keeps the actions that follow a jump to a dropped page', async () => {
+  const action = '/A << /S /GoTo /D [102 0 R /Fit] /Next << /S /URI /URI (https://example.com) >> >>';
+  const source = saved(pagedPdf({ count: 2, page: () => `/Annots [${link(action)}]` }));
+  const objects = everythingIn(await without(source, [2]));
+  expect(objects).toContain('example.com');
+  expect(objects).not.toContain('GoTo');
+});
+
 it('keeps the shape of the outline, moving up the children of a dropped bookmark', async () => {
   const source = saved(
     pagedPdf({
@@ -178,10 +186,10 @@ it('keeps layers hidden by a base state, beside those of a file that shows all',
     saved(
       pagedPdf({
         count: 1,
-        catalog: `/OCProperties << /OCGs [4 0 R 5 0 R] /D << ${configuration} /Order [[(Group) 4 0 R] 5 0 R] >> >>`,
+        catalog: `/OCProperties << /OCGs [4 0 R 5 0 R] /D << ${configuration} /Order [[(Group) 4 0 R] 5 0 R 6 0 R] >> >>`,
         tree: '/Resources << /Font << /F1 3 0 R >> /Properties << /A 4 0 R /B 5 0 R >> >>',
         content: () => `/OC /A BDC ${showText('A', 600)} EMC /OC /B BDC ${showText('B', 500)} EMC`,
-        objects: { 4: '<< /Type /OCG /Name (A) >>', 5: '<< /Type /OCG /Name (B) >>' },
+        objects: { 4: '<< /Type /OCG /Name (A) >>', 5: '<< /Type /OCG /Name (B) >>', 6: '[6 0 R 6 0 R]' },
       }),
     );
   const path = await merged(layered(''), layered('/BaseState /OFF /ON [5 0 R]'));

@@ -1,11 +1,12 @@
+import { MAX_NESTING } from '../limits';
 import type { Resolver } from '../read/resolver';
 import { N } from '../syntax/names';
-import { arrayOf, Dict, dictOf, Ref } from '../syntax/objects';
+import { arrayOf, Dict, dictOf, isFirstVisit, Ref } from '../syntax/objects';
 import type { PDFName, PDFObject } from '../syntax/pdfLib';
+import { binaryOf } from '../syntax/strings';
 import type { GraphCopier } from '../write/graphCopier';
 
 const LISTS = [N.ON, N.OFF, N.Order, N.RBGroups, N.Locked, N.AS];
-const DEEPEST_GROUP = 32;
 
 /** Gathers the layers of every source, each shown or hidden as it was. */
 export class LayerBuilder {
@@ -22,12 +23,13 @@ export class LayerBuilder {
     const kept = new Set(numbersIn(properties.get(N.OCGs)).filter((layer) => !onlyReached || copier.hasReached(layer)));
     if (kept.size === 0) return;
 
-    const filter = (entry: PDFObject | undefined, depth = 0): PDFObject[] => {
+    const filter = (entry: PDFObject | undefined, seen = new Set<number>(), depth = 0): PDFObject[] => {
+      if (depth > MAX_NESTING || !isFirstVisit(entry, seen)) return [];
       const items = objects.items(entry).flatMap((item): PDFObject[] => {
         if (item instanceof Ref && kept.has(item.number)) return [item];
-        const dict = objects.dict(item);
-        if (!dict && !objects.array(item)) return depth > 0 && objects.resolve(item) ? [item] : [];
-        const inner = depth < DEEPEST_GROUP ? filter(dict ? dict.get(N.OCGs) : item, depth + 1) : [];
+        const dict = depth === 0 ? objects.dict(item) : undefined;
+        if (!dict && !objects.array(item)) return depth > 0 && binaryOf(objects.resolve(item)) ? [item] : [];
+        const inner = dict ? filter(dict.get(N.OCGs), new Set(), depth + 1) : filter(item, seen, depth + 1);
         return inner.length === 0 ? [] : [dict ? dict.with({ OCGs: arrayOf(inner) }) : arrayOf(inner)];
       });
       // A label with no layer left beneath it goes too.

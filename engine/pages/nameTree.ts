@@ -1,6 +1,6 @@
 import type { Resolver } from '../read/resolver';
 import { N } from '../syntax/names';
-import { Ref, type Dict } from '../syntax/objects';
+import { isFirstVisit, type Dict } from '../syntax/objects';
 import type { PDFName, PDFObject } from '../syntax/pdfLib';
 import { binaryOf } from '../syntax/strings';
 
@@ -10,7 +10,7 @@ export function* readNameTree(objects: Resolver, catalog: Dict, tree: PDFName): 
   const seen = new Set<number>();
   const nodes = [objects.dict(catalog.get(N.Names))?.get(tree)];
   for (const entry of nodes) {
-    if (entry instanceof Ref && seen.size === seen.add(entry.number).size) continue;
+    if (!isFirstVisit(entry, seen)) continue;
     const node = objects.dict(entry);
     const pairs = objects.items(node?.get(N.Names));
     for (let index = 0; index + 1 < pairs.length; index += 2) {

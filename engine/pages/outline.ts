@@ -1,6 +1,6 @@
 import type { Resolver } from '../read/resolver';
 import { N } from '../syntax/names';
-import { dictOf, Ref, type Dict } from '../syntax/objects';
+import { dictOf, isFirstVisit, type Dict } from '../syntax/objects';
 import type { PDFObject } from '../syntax/pdfLib';
 import type { GraphCopier } from '../write/graphCopier';
 import type { PdfWriter } from '../write/pdfWriter';
@@ -34,7 +34,7 @@ export function* readOutline(
   for (let next = stack.pop(), order = 0; next; next = stack.pop(), order++) {
     const entry = next[0];
     const parent = next[1];
-    const dict = entry instanceof Ref && seen.size === seen.add(entry.number).size ? undefined : objects.dict(entry);
+    const dict = isFirstVisit(entry, seen) && objects.dict(entry);
     if (!dict) continue;
     const target = destinations.targetOfOwner(dict);
     const pageIndex = target?.pageIndex ?? parent?.pageIndex ?? WHOLE_DOCUMENT;

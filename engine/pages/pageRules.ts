@@ -1,5 +1,5 @@
 import { N } from '../syntax/names';
-import { arrayOf, Dict, FileStream, outputRef, Ref, type DictChanges } from '../syntax/objects';
+import { arrayOf, Dict, dictOf, FileStream, outputRef, Ref, type DictChanges } from '../syntax/objects';
 import { PDFNull, type PDFName, type PDFObject } from '../syntax/pdfLib';
 import type { CopyRules } from '../write/graphCopier';
 import type { FormCopy } from './formCopy';
@@ -65,8 +65,8 @@ export class PageRules implements CopyRules {
       if (action === N.GoTo) {
         const destination = this.destination(map.get(N.D));
         if (destination) return dict.with({ D: destination, SD: undefined });
-        const [next, ...later] = store.oneOrMany(map.get(N.Next));
-        return later.length === 0 ? (next ?? PDFNull) : (store.dict(next)?.with({ Next: arrayOf(later) }) ?? PDFNull);
+        // Readers ignore a named action that they do not know, and go on to the next.
+        return map.has(N.Next) ? dictOf({ S: N.Named, N: N.None, Next: map.get(N.Next) }) : PDFNull;
       }
       const fieldList = this.isFormSettled && this.fieldListOf(dict);
       if (fieldList) changes = { [fieldList.decodeText()]: this.form.rewriteTargets(map.get(fieldList) as PDFObject) };
@@ -85,7 +85,7 @@ export class PageRules implements CopyRules {
     let result = changes;
     // Editors keep their own copy of the whole document here.
     if (map.has(N.PieceInfo)) result = { ...result, PieceInfo: undefined };
-    if (map.has(N.DR)) result = { ...result, DR: new Dict().with({ Font: store.dict(map.get(N.DR))?.get(N.Font) }) };
+    if (map.has(N.DR)) result = { ...result, DR: dictOf({ Font: store.dict(map.get(N.DR))?.get(N.Font) }) };
     const glyphResources = map.has(N.CharProcs) && map.get(N.Resources);
     if (!glyphResources) return result;
     return { ...result, Resources: this.pruner?.forDrawing(glyphResources, () => useFinder.glyphsOf(dict)) };

@@ -23,8 +23,9 @@ export function readValue(
   file: BlockReader,
   position: number,
   decryptString?: (string: PDFObject) => PDFObject,
+  largestWindow = LARGEST_WINDOW,
 ): ParsedValue | undefined {
-  for (let window = FIRST_WINDOW; window <= LARGEST_WINDOW; window *= 6) {
+  for (let window = FIRST_WINDOW; window <= largestWindow; window *= 6) {
     const bytes = file.read(position, window);
     const isLast = bytes.length < window;
     const parser = new Parser(bytes, decryptString);
@@ -44,7 +45,7 @@ function afterLineEnd(bytes: Uint8Array, start: number): number {
   let index = start;
   while (bytes[index] === 0x20 || bytes[index] === 0x09) index++;
   if (bytes[index] === 0x0d) return index + (bytes[index + 1] === 0x0a ? 2 : 1);
-  return bytes[index] === 0x0a ? index + 1 : start;
+  return bytes[index] === 0x0a ? index + 1 : index;
 }
 
 export interface ObjectHeader {
@@ -87,9 +88,14 @@ function endsStream(bytes: Uint8Array, index: number): boolean {
   return word.startsWith('endstream') || word === 'endobj';
 }
 
+/** For each file, the point from which a search has already found nothing. */
+const searchedFrom = new WeakMap<BlockReader, number>();
+
 function endOfAttachedPdf(file: BlockReader, start: number): number {
+  if (start >= (searchedFrom.get(file) ?? Infinity)) return start;
   for (let hit = file.find('%%EOF', start); hit >= 0; hit = file.find('%%EOF', hit + 5)) {
     if (/^%%EOF\s*endstream/.test(file.text(hit, 32))) return hit;
   }
+  searchedFrom.set(file, start);
   return start;
 }

@@ -1,7 +1,7 @@
 import { Inflate, inflateSync } from 'fflate';
 
 import { PdfError } from '../errors';
-import { MAX_DECODED_BYTES } from '../limits';
+import { MAX_DECODED_BYTES, MAX_LEGACY_GROWTH_BYTES } from '../limits';
 import { joinAll } from '../syntax/bytes';
 import { N } from '../syntax/names';
 import { dictOf, type Dict } from '../syntax/objects';
@@ -82,16 +82,17 @@ function inflateSmall(data: Uint8Array): Uint8Array | undefined {
 /** LZW, run-length and the two ASCII encodings. */
 function decodeRare(data: Uint8Array, filter: PDFName, parameters: Dict | undefined): Decoded {
   const parts: Uint8Array[] = [];
+  const limit = data.length + MAX_LEGACY_GROWTH_BYTES;
   let size = 0;
   try {
     const stream = decodePDFRawStream(PDFRawStream.of(dictOf({ Filter: filter, DecodeParms: parameters }), data));
-    for (let part; size <= MAX_DECODED_BYTES && (part = stream.getBytes(16384)).length > 0; size += part.length) {
+    for (let part; size <= limit && (part = stream.getBytes(16384)).length > 0; size += part.length) {
       parts.push(new Uint8Array(part));
     }
   } catch {
     return { bytes: joinAll(parts), isWhole: false };
   }
-  if (size > MAX_DECODED_BYTES) throw new PdfError('stream-too-large');
+  if (size > limit) throw new PdfError('stream-too-large');
   return { bytes: joinAll(parts), isWhole: true };
 }
 

@@ -59,6 +59,7 @@ describe.each([
   ['a web page after it', (text) => `${text}<html>${'<p>trailer</p>'.repeat(9000)}</html>`],
   ['short stream lengths', (text) => text.replace(/Length \d\d/g, 'Length 10')],
   ['long stream lengths', (text) => text.replace(/Length \d\d/g, 'Length 99')],
+  ['a space for the line end after "stream"', (text) => text.replace(/\nstream\n/g, '\nstream ')],
   ['no endobj', (text) => text.replace(/endobj/g, '      ')],
   ['too high a count', (text) => text.replace('/Count 3', '/Count 7')],
   ['too low a count', (text) => text.replace('/Count 3', '/Count 1')],
@@ -193,6 +194,22 @@ describe('limits', () => {
     expect(await outcome(bomb)).toBe('stream-too-large');
     expect(process.memoryUsage().arrayBuffers - before).toBeLessThan(64 << 20);
   });
+
+  it('refuses a run-length stream that grows by more than 16 MB', async () => {
+    expect(await outcome(withXrefStream('/Size 3 /Filter /RunLengthDecode', Buffer.alloc(300_000, 0x81)))).toBe(
+      'stream-too-large',
+    );
+  });
+
+  it.each(['1 0 obj (\n', 'trailer (', '1 0 obj <<>>stream\n%PDF-\nendstream\n'])(
+    'reads a file of unclosed %j a bounded number of times',
+    async (unit) => {
+      const bytes = Buffer.from(`%PDF-1.7\n${unit.repeat(5000)}`);
+      const counted = memoryEngine(bytes);
+      await expect(counted.engine.inspect({ path: '' })).rejects.toMatchObject({ code: 'CORRUPT' });
+      expect(counted.bytesRead()).toBeLessThan(bytes.length * 50);
+    },
+  );
 
   it('refuses more than 8,388,607 objects', async () => {
     expect(await outcome(withXrefStream('/Size 9000000', ''))).toBe('too-many-objects');

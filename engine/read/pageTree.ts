@@ -1,7 +1,7 @@
 import { PdfError } from '../errors';
 import { MAX_NESTING } from '../limits';
 import { N } from '../syntax/names';
-import { Ref, type Dict } from '../syntax/objects';
+import { isFirstVisit, type Dict } from '../syntax/objects';
 import type { PDFName, PDFObject } from '../syntax/pdfLib';
 import type { Resolver } from './resolver';
 
@@ -58,8 +58,7 @@ export function* listPages(objects: Resolver, root: PDFObject, trustLongLists = 
     const kid = classify(objects, slot.entry);
     if (kid === 'page') slots.push(slot);
     else if (kid === 'lost') lost++;
-    else if (!(slot.entry instanceof Ref && seenBranches.has(slot.entry.number))) {
-      if (slot.entry instanceof Ref) seenBranches.add(slot.entry.number);
+    else if (isFirstVisit(slot.entry, seenBranches)) {
       const parent = branchOf(kid.dict, slot.parent);
       const { kids } = kid;
       if (trustLongLists && kids.length > LONG_LIST && kids.length === objects.number(kid.dict.get(N.Count))) {

@@ -3,7 +3,7 @@ import { MAX_OBJECT_NUMBER } from '../limits';
 import { N } from '../syntax/names';
 import { Dict, dictOf, Ref } from '../syntax/objects';
 import type { BlockReader } from './blockReader';
-import { measureStream, readValue } from './fileObjects';
+import { measureStream, readValue, type ParsedValue } from './fileObjects';
 import { Resolver } from './resolver';
 
 const STEP_BYTES = 1024 * 1024;
@@ -34,13 +34,21 @@ export function* scanFile(file: BlockReader): Generator<void, FileScan> {
   let protection: Ref | undefined;
   let lastObjectEnd = 0;
   let statedSize = 0;
+  let unclosedValues = 0;
+  // Reading each of many unclosed values to the end of the file would take quadratic time.
+  const read = (position: number): ParsedValue | undefined => {
+    const parsed = readValue(file, position, undefined, unclosedValues > 16 ? 2048 : undefined);
+    if (!parsed) unclosedValues++;
+    return parsed;
+  };
 
   for (let position = 0; position < file.size; yield) {
     const keyword = file.find('obj', position, position + STEP_BYTES);
     const gapEnd = keyword < 0 ? position + STEP_BYTES : keyword;
     for (let at = position; gapEnd - at > 16 && (at = file.find('trailer', at, gapEnd)) >= 0; at += 7) {
-      const trailer = readValue(file, at + 7)?.value;
+      const trailer = read(at + 7)?.value;
       if (trailer instanceof Dict) addTrailer(trailer);
+      yield;
     }
     position = keyword < 0 ? gapEnd : keyword + 3;
     const leadStart = Math.max(0, keyword - 28);
@@ -51,7 +59,7 @@ export function* scanFile(file: BlockReader): Generator<void, FileScan> {
     const number = +numbers[1];
     if (number > MAX_OBJECT_NUMBER) throw new PdfError('too-many-objects');
     lastObjectEnd = position;
-    const parsed = readValue(file, position);
+    const parsed = read(position);
     if (!parsed) continue;
     const dict = parsed.value instanceof Dict ? parsed.value : undefined;
     const type = dict?.get(N.Type);

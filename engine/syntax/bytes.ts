@@ -9,9 +9,7 @@ export function fromBinary(binary: string): Uint8Array {
   return utf8.length === binary.length ? utf8 : strToU8(binary, true);
 }
 
-export function joinBytes(...parts: Uint8Array[]): Uint8Array {
-  return joinAll(parts);
-}
+export const joinBytes = (...parts: Uint8Array[]): Uint8Array => joinAll(parts);
 
 export function joinAll(parts: Uint8Array[]): Uint8Array {
   if (parts.length === 1) return parts[0];

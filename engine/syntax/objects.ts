@@ -70,6 +70,10 @@ export function arrayOf(items: Iterable<PDFObject>): PDFArray {
   return array;
 }
 
+/** Notes a reference in `seen`, so that a walk ends even where a file's trees have loops. */
+export const isFirstVisit = (entry: PDFObject | undefined, seen: Set<number>): boolean =>
+  !(entry instanceof Ref) || seen.size < seen.add(entry.number).size;
+
 /** A reference to an object of the output. */
 export const outputRef = (number: number): Verbatim => new Verbatim(`${number} 0 R`);
 

@@ -23,10 +23,10 @@ export async function compareBlocks(
 /** Four bytes at a time, since Hermes interprets every turn of the loop. */
 function areEqual(first: Uint8Array, second: Uint8Array): boolean {
   if (first.length !== second.length) return false;
-  const wordCount = first.length >> 2;
-  const firstWords = new Int32Array(first.buffer, 0, wordCount);
-  const secondWords = new Int32Array(second.buffer, 0, wordCount);
-  for (let index = 0; index < wordCount; index++) if (firstWords[index] !== secondWords[index]) return false;
-  for (let index = wordCount * 4; index < first.length; index++) if (first[index] !== second[index]) return false;
+  const wholeWords = first.length >> 2;
+  const firstWords = new Int32Array(first.buffer, 0, wholeWords);
+  const secondWords = new Int32Array(second.buffer, 0, wholeWords);
+  for (let index = 0; index < wholeWords; index++) if (firstWords[index] !== secondWords[index]) return false;
+  for (let index = wholeWords * 4; index < first.length; index++) if (first[index] !== second[index]) return false;
   return true;
 }

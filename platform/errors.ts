@@ -3,6 +3,9 @@ import { PdfError } from '@/engine/errors';
 /** Android, Node, iOS and browsers, in that order. None of the phone libraries has a code for it. */
 const STORAGE_FULL = /ENOSPC|no space left|enough space|out of space|code=640|QuotaExceeded|SQLITE_FULL|disk is full/i;
 
+/** The code of an Expo module's error, such as ERR_PICKER_CANCELLED. */
+export const codeOf = (error: unknown): string => (error as { code?: string } | null)?.code ?? '';
+
 export function toPdfError(error: unknown): PdfError {
   if (error instanceof PdfError) return error;
   return new PdfError(STORAGE_FULL.test(String(error)) ? 'no-space' : 'storage-failed');

@@ -3,6 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { IncomingFile, Picker } from './contracts';
+import { codeOf } from './errors';
 import { scanFolder } from './phone/folderScan';
 import { adoptTemporaryCopy, incomingFile, incomingUnnamedFile } from './phone/incoming';
 import { createDoubleTapGuard, PDF_MIME_TYPE } from './picking';
@@ -11,9 +12,8 @@ import { createDoubleTapGuard, PDF_MIME_TYPE } from './picking';
 const guard = createDoubleTapGuard(3000);
 
 const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
-const codeOf = (error: unknown) => (error as { code?: string } | null)?.code ?? '';
 
-async function pickDocuments(multiple: boolean): Promise<IncomingFile[] | null> {
+async function pickWithDocumentPicker(multiple: boolean): Promise<IncomingFile[] | null> {
   // The library's own copy runs on the UI thread, and one bad file would fail the whole pick.
   const { assets } = await getDocumentAsync({ type: PDF_MIME_TYPE, multiple, copyToCacheDirectory: false });
   const take = Platform.OS === 'ios' ? adoptTemporaryCopy : incomingFile;
@@ -38,7 +38,7 @@ async function pickWithSpare(multiple: boolean): Promise<IncomingFile[] | null> 
 export const picker: Picker = {
   chooseFiles: (multiple) =>
     guard(() =>
-      pickDocuments(multiple).catch((error: unknown) =>
+      pickWithDocumentPicker(multiple).catch((error: unknown) =>
         codeOf(error) === 'ERR_PICKING_IN_PROGRESS' ? pickWithSpare(multiple) : Promise.reject(error),
       ),
     ),

@@ -20,7 +20,7 @@ export async function isLikelyPdf(name: string, readStart: () => Promise<Uint8Ar
 export const joinFolder = (parent: string, name: string): string => (parent ? `${parent}/${name}` : name);
 
 /**
- * Makes a double tap open one picker. It goes by time, not by waiting for the answer, so that a picker that never
+ * Makes a double tap open one picker or sheet. It goes by time, not by waiting for the answer, so that one that never
  * answers does not block the next.
  */
 export function createDoubleTapGuard(windowMs: number): <T>(open: () => Promise<T>) => Promise<T | null> {

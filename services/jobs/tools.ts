@@ -1,4 +1,4 @@
-import type { PdfInput, TextPdfDraft } from '@/engine/contract';
+import type { PdfEngine, PdfInput, TextPdfDraft } from '@/engine/contract';
 import { PdfError } from '@/engine/errors';
 import { pdfEngine } from '@/platform/pdfEngine';
 
@@ -103,32 +103,27 @@ export function startDeletePages(input: ToolInput, chosenPages: readonly number[
   });
 }
 
-/** One output, "<name>_locked". */
-export function startLock(input: ToolInput, newPassword: string): StartedJob {
+function startWholeCopy(type: 'lock' | 'unlock', input: ToolInput, write: PdfEngine['decrypt']): StartedJob {
   return enqueueJob({
-    type: 'lock',
+    type,
     inputs: [input],
     params: {},
     estimateBytes: totalSize,
     write: async (job) => {
-      const written = await pdfEngine.encrypt(job.inputs[0], newPassword, job.newOutputPath(), job.options);
-      return [{ ...written, name: job.documents[0].name, nameSuffix: '_locked' }];
+      const written = await write(job.inputs[0], job.newOutputPath(), job.options);
+      return [{ ...written, name: job.documents[0].name, nameSuffix: `_${type}ed` }];
     },
   });
 }
 
+/** One output, "<name>_locked". */
+export function startLock(input: ToolInput, newPassword: string): StartedJob {
+  return startWholeCopy('lock', input, (source, ...target) => pdfEngine.encrypt(source, newPassword, ...target));
+}
+
 /** One output, "<name>_unlocked". A file that is only restricted takes its owner password. */
 export function startUnlock(input: ToolInput): StartedJob {
-  return enqueueJob({
-    type: 'unlock',
-    inputs: [input],
-    params: {},
-    estimateBytes: totalSize,
-    write: async (job) => {
-      const written = await pdfEngine.decrypt(job.inputs[0], job.newOutputPath(), job.options);
-      return [{ ...written, name: job.documents[0].name, nameSuffix: '_unlocked' }];
-    },
-  });
+  return startWholeCopy('unlock', input, (...args) => pdfEngine.decrypt(...args));
 }
 
 /** One Document, named after the title, or else "Text_YYYYMMDD_HHmm". */

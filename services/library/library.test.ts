@@ -57,6 +57,11 @@ test('sharing uses the name of the Document, cut to what a file system takes, an
   expectTidy(app);
 });
 
+test('a double tap on Share opens one sheet, with the whole file', async () => {
+  await Promise.all([app.shareDocument(two), app.shareDocument(two)]);
+  expect(device.shared).toMatchObject([{ bytes: storedBytes(two) }]);
+});
+
 test('says when sharing is unavailable', async () => {
   device.canShare = false;
   expect(await app.shareDocument(two)).toBe('unavailable');

@@ -25,6 +25,10 @@ test('search ignores case, accents, word order and a typed extension, and takes 
   expect(namesOf({ search: '.*' })).toEqual([]);
 });
 
+test('keeps the order when no sort is asked for', () => {
+  expect(namesOf({ search: 'scan', sortBy: undefined })).toEqual(['Scan 14', 'scan 4']);
+});
+
 test('filters by origin', () => {
   expect(namesOf({ origin: 'created' })).toEqual(['Straße Café']);
   expect(namesOf({ origin: 'all' })).toHaveLength(library.length);

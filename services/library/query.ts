@@ -9,7 +9,8 @@ export type OriginFilter = 'all' | PdfDocument['origin'];
 export interface LibraryQuery {
   search?: string;
   origin?: OriginFilter;
-  sortBy: SortBy;
+  /** Without it, the order is kept. */
+  sortBy?: SortBy;
 }
 
 /** Documents never change in place, so a key is worked out once for each. */
@@ -41,10 +42,10 @@ export function queryDocuments(documents: readonly PdfDocument[], query: Library
     .replace(/\.pdf\s*$/, '')
     .split(/\s+/)
     .filter(Boolean);
-  return documents
+  const found = documents
     .filter((document) => origin === 'all' || document.origin === origin)
-    .filter((document) => words.every((word) => searchKeyOf(document).includes(word)))
-    .sort(ORDERS[sortBy]);
+    .filter((document) => words.every((word) => searchKeyOf(document).includes(word)));
+  return sortBy ? found.sort(ORDERS[sortBy]) : found;
 }
 
 export function recentOutputs(documents: readonly PdfDocument[]): PdfDocument[] {

@@ -20,7 +20,7 @@ export function useDocumentQuery(typedSearch: string, origin: OriginFilter): Doc
   // Sorting is the costly step, so it is not repeated for each key typed.
   const sorted = useMemo(() => queryDocuments(documents, { sortBy }), [documents, sortBy]);
   return useMemo(
-    () => ({ found: queryDocuments(sorted, { search, origin, sortBy }), search, key: `${sortBy} ${origin} ${search}` }),
+    () => ({ found: queryDocuments(sorted, { search, origin }), search, key: `${sortBy} ${origin} ${search}` }),
     [sorted, search, origin, sortBy],
   );
 }

@@ -14,7 +14,7 @@ export interface Choice<Value> {
   title: string;
 }
 
-export interface ChoiceProps<Value> {
+interface ChoiceProps<Value> {
   label: string;
   choices: readonly Choice<Value>[];
   value: Value;

@@ -79,6 +79,18 @@ test('the keyboard alone opens and closes a menu and ticks rows', async ({ app, 
   await expect(app.button('Import')).toBeVisible();
 });
 
+test('Preview zooms by its buttons', async ({ app, page }) => {
+  await app.row('Week 4').click();
+  const firstPage = page.getByRole('img', { name: 'Page 1' });
+  const widthOfPage = async () => (await firstPage.boundingBox())!.width;
+  await expect(app.text('1 of 2')).toBeVisible();
+  await expect(app.button('Zoom out')).toBeDisabled();
+  await app.tap('Zoom in', 'Zoom in');
+  await expect.poll(widthOfPage).toBeGreaterThan(700);
+  await app.tap('Zoom out', 'Zoom out');
+  await expect.poll(widthOfPage).toBeLessThanOrEqual(390);
+});
+
 test('the default page size reaches new text pages', async ({ app }) => {
   await app.tab('Settings');
   await app.tap('Letter');

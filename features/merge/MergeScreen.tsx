@@ -87,7 +87,10 @@ export function MergeScreen({ route: { params } }: RouteProps<'Merge'>): ReactEl
     const accepted = await passwords.check(locked);
     const refused = locked.find(({ id }) => !accepted.has(id));
     if (!refused) return accepted;
-    list.current?.scrollToIndex({ index: slots.findIndex((slot) => slot.documentId === refused.id) });
+    list.current?.scrollToIndex({
+      index: slots.findIndex((slot) => slot.documentId === refused.id),
+      viewOffset: GUTTER,
+    });
     return undefined;
   }
 

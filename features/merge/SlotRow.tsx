@@ -85,15 +85,16 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
   };
 
   return (
-    <Swipeable
-      renderRightActions={() => <RemovalBackdrop />}
-      rightThreshold={SWIPE_TO_REMOVE}
-      // A touch on the handle is a drag, never a swipe.
-      hitSlop={{ left: -TOUCH_TARGET }}
-      onSwipeableOpen={() => onRemove(slot)}
-      containerStyle={[styles.slot, lifted && styles.lifted]}
-    >
-      <View role="group" aria-label={name} style={[styles.card, faulty && styles.faulty]}>
+    <View role="group" aria-label={name} style={[styles.card, lifted && styles.lifted, faulty && styles.faulty]}>
+      {/* The password field lies outside, so that selecting its text is never a swipe. */}
+      <Swipeable
+        renderRightActions={() => <RemovalBackdrop />}
+        rightThreshold={SWIPE_TO_REMOVE}
+        // A touch on the handle is a drag, never a swipe.
+        hitSlop={{ left: -TOUCH_TARGET }}
+        onSwipeableOpen={() => onRemove(slot)}
+        containerStyle={styles.swiping}
+      >
         <View style={styles.head}>
           <View
             style={styles.handle}
@@ -116,18 +117,24 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
           </View>
           <GlyphButton label={`More actions for ${name}`} glyph="ellipsis-vertical" onPress={openSlotMenu} />
         </View>
-        {children}
-      </View>
-    </Swipeable>
+      </Swipeable>
+      {children}
+    </View>
   );
 });
 
 const useStyles = paletteStyles((palette) => ({
-  slot: { marginBottom: SPACE.sm, borderRadius: 14 },
+  swiping: { borderRadius: 13 },
   lifted: { boxShadow: BRAND.lift },
-  card: { borderRadius: 14, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
-  faulty: { borderColor: palette.error, boxShadow: `inset 0 0 0 1px ${palette.error}` },
-  head: { minHeight: 62, flexDirection: 'row', alignItems: 'center' },
+  card: {
+    marginBottom: SPACE.sm,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  faulty: { borderColor: palette.error, boxShadow: `0 0 0 1px ${palette.error}` },
+  head: { minHeight: 62, flexDirection: 'row', alignItems: 'center', backgroundColor: palette.card },
   handle: {
     width: TOUCH_TARGET,
     alignSelf: 'stretch',

@@ -24,6 +24,8 @@ const PRIVACY_POINTS = [
   ['No account, tracking or backup', 'Removing Pagefold removes its files, so share any that you want to keep.'],
 ];
 
+const CREDITS = 'Uses Noto Sans (SIL Open Font License 1.1), pdf-lib (MIT) and, in browsers, pdf.js (Apache 2.0).';
+
 async function askToClear(): Promise<void> {
   const agreed = await askToProceed({
     title: 'Clear all files?',
@@ -124,7 +126,7 @@ export function SettingsHome(): ReactElement {
           ))}
         </SettingsGroup>
         <Words size="detail" tone="secondary" centered>
-          {`Pagefold ${version}`}
+          {`Pagefold ${version}\n${CREDITS}`}
         </Words>
       </ScrollingBody>
     </Frame>

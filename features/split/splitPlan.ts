@@ -5,7 +5,7 @@ import type { PageSpan, SplitRule } from '@/services';
 import { readRanges, type RangeFault } from './pageRanges';
 
 /** What Run would do with what has been typed. There is a rule only when it can run. */
-export interface SplitPlan {
+interface SplitPlan {
   rule?: SplitRule;
   spans: PageSpan[];
   error?: string | RangeFault;

@@ -1,4 +1,4 @@
-import { CLASS_OF, endOfWord, skipBlanks, SPACE } from '../syntax/characters';
+import { skipBlanks } from '../syntax/characters';
 import { Dict, FileStream } from '../syntax/objects';
 import { Parser } from '../syntax/parser';
 import { PDFNull, type PDFObject } from '../syntax/pdfLib';
@@ -65,27 +65,21 @@ export function asFileObject({ value, dataStart }: ParsedValue, { number, genera
   return dataStart === undefined ? value : new FileStream(value as Dict, dataStart, number, generation);
 }
 
+const STREAM_END = /^[\0\s]*end(?:stream|obj\b)/;
+
 /** The true length of a stream's data, whatever its dictionary claims. Undefined if the file ends first. */
 export function measureStream(file: BlockReader, start: number, claimed: number | undefined): number | undefined {
   if (claimed !== undefined && claimed >= 0 && Number.isInteger(claimed)) {
-    const after = file.read(start + claimed, 32);
-    let index = 0;
-    while (CLASS_OF[after[index]] === SPACE) index++;
-    if (after[index] === 0x65 /* e */ && endsStream(after, index)) return claimed;
+    if (STREAM_END.test(file.text(start + claimed, 24))) return claimed;
   }
   // An attached PDF stored as it is has "endstream" keywords of its own.
   const attachedEnd = file.text(start, 5) === '%PDF-' ? endOfAttachedPdf(file, start) : start;
   for (let hit = file.find('end', attachedEnd); hit >= 0; hit = file.find('end', hit + 3)) {
-    if (!endsStream(file.read(hit, 12), 0)) continue;
+    if (!STREAM_END.test(file.text(hit, 12))) continue;
     const lineEnd = /\r?\n$|\r$/.exec(file.text(Math.max(start, hit - 2), Math.min(2, hit - start)));
     return hit - start - (lineEnd?.[0].length ?? 0);
   }
   return undefined;
-}
-
-function endsStream(bytes: Uint8Array, index: number): boolean {
-  const word: string = String.fromCharCode(...bytes.subarray(index, endOfWord(bytes, index)));
-  return word.startsWith('endstream') || word === 'endobj';
 }
 
 /** For each file, the point from which a search has already found nothing. */

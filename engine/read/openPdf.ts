@@ -108,11 +108,11 @@ function* readBody(store: ObjectStore, formerTable: ObjectTable | undefined): Ge
   const pageTree = catalog?.get(N.Pages);
   if (!root || !catalog || !pageTree) throw new PdfError('damaged');
 
-  const tree = store.scan ? undefined : readTreeEnds(store, pageTree);
-  const isTrusted = tree !== undefined && tree.count > FEW_PAGES;
-  const slots = isTrusted ? tree.ends : yield* listPages(store, pageTree);
+  const declared = store.number(store.dict(pageTree)?.get(N.Count)) ?? 0;
+  const ends = declared > FEW_PAGES && !store.scan ? readTreeEnds(store, pageTree) : undefined;
+  const slots = ends ?? (yield* listPages(store, pageTree));
   yield* checkPagesWhole(store, slots, formerTable);
-  return { root, catalog, pageTree, pageCount: isTrusted ? tree.count : slots.length };
+  return { root, catalog, pageTree, pageCount: ends ? declared : slots.length };
 }
 
 function* findRoot(store: ObjectStore): Generator<void, PDFObject | undefined> {

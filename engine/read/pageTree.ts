@@ -76,13 +76,8 @@ export function* listPages(objects: Resolver, root: PDFObject, trustLongLists = 
   return slots;
 }
 
-export interface TreeEnds {
-  count: number;
-  ends: PageSlot[];
-}
-
-/** The declared count with the first and last page, if both resolve and the counts on the way to them agree. */
-export function readTreeEnds(objects: Resolver, root: PDFObject): TreeEnds | undefined {
+/** The first and last page, if both resolve and the counts on the way to them agree. */
+export function readTreeEnds(objects: Resolver, root: PDFObject): PageSlot[] | undefined {
   const countOf = (kid: Kid): number =>
     kid === 'page' ? 1 : kid === 'lost' ? NaN : (objects.number(kid.dict.get(N.Count)) ?? NaN);
   const ends: PageSlot[] = [];
@@ -100,5 +95,5 @@ export function readTreeEnds(objects: Resolver, root: PDFObject): TreeEnds | und
     }
     ends.push(slot);
   }
-  return { count: countOf(classify(objects, root)), ends };
+  return ends[0].parent && ends;
 }

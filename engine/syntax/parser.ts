@@ -96,12 +96,13 @@ export class Parser {
     return numberOf(this.text.slice(start, index));
   }
 
-  private array(start: number, depth: number): PDFObject {
+  private array(start: number, depth: number): PDFObject | undefined {
     if (depth > MAX_NESTING) throw new PdfError('too-deep');
     const { bytes } = this;
     let index = start + 1;
     let kind = CLASS_OF[bytes[index]];
     while (kind === DIGIT || kind === SPACE || kind === NUMERIC) kind = CLASS_OF[bytes[++index]];
+    if (index >= bytes.length) return this.runOut();
     if (bytes[index] === 0x5d /* ] */) return new NumberList(this.text.slice(start, (this.position = index + 1)));
 
     this.position = start + 1;

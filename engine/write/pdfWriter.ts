@@ -41,7 +41,7 @@ export class PdfWriter {
     private readonly setup: WriterSetup,
   ) {
     this.seal = setup.encryptor?.string;
-    this.text(`%PDF-${Math.max(1.7, setup.version).toFixed(1)}\n%\xe2\xe3\xcf\xd3\n`);
+    this.text(`%PDF-${setup.version >= 2 ? '2.0' : '1.7'}\n%\xe2\xe3\xcf\xd3\n`);
   }
 
   reserve(): number {

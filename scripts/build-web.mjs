@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT, run, WEB_FOLDER } from './shell.mjs';
@@ -24,6 +24,16 @@ const html = readFileSync(page, 'utf8')
   .replace(/ (src|href)="\//g, ' $1="./')
   .replace('runtime.js', `runtime.js?v=${version}`);
 writeFileSync(page, html);
+
+const PDFJS_FOLDERS = ['', '/cmaps', '/standard_fonts', '/wasm'].map((folder) => `node_modules/pdfjs-dist${folder}`);
+const licensesIn = (folder) =>
+  readdirSync(join(ROOT, folder))
+    .filter((name) => name.startsWith('LICENSE'))
+    .map((name) => `${folder}/${name}`);
+const licenses = ['assets/fonts/OFL.txt', ...['node_modules/pdf-lib', ...PDFJS_FOLDERS].flatMap(licensesIn)].map(
+  (path) => `==== ${path.replace('node_modules/', '')} ====\n\n${readFileSync(join(ROOT, path), 'utf8')}`,
+);
+writeFileSync(join(exported, 'licenses.txt'), licenses.join('\n\n'));
 
 for (const stale of ['_expo', 'assets']) rmSync(join(WEB_FOLDER, stale), { recursive: true, force: true });
 cpSync(exported, WEB_FOLDER, { recursive: true });

@@ -1,6 +1,15 @@
 import * as fc from 'fast-check';
 
-import { clashKey, cleanName, compareKeys, defaultMergeName, firstFreeName, isStoredFormOf, naturalKey } from './names';
+import {
+  clashKey,
+  cleanName,
+  compareKeys,
+  defaultMergeName,
+  firstFreeName,
+  isStoredFormOf,
+  naturalKey,
+  stemKey,
+} from './names';
 
 const anyText = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 300, size: 'max' }),
@@ -34,6 +43,7 @@ test('any text becomes a valid name, with any suffix and any number of clashes',
       expect(name).toContain(suffix);
       expect(() => encodeURIComponent(name)).not.toThrow();
       expect(suffix !== '' || isStoredFormOf(name, cleanName(raw))).toBe(true);
+      expect(suffix !== '' || stemKey(name) === stemKey(cleanName(raw))).toBe(true);
       taken.add(clashKey(name));
     }
     expect(taken.size).toBe(11);

@@ -2,6 +2,8 @@ import { NAME_FORBIDDEN_CHARACTERS, NAME_MAX_LENGTH } from '@/constants/limits';
 import { cutText } from '@/platform/cutText';
 
 const UNNAMED = 'Untitled';
+/** Well short of where a suffix could cut into a name. */
+const STEM_LENGTH = 64;
 const FORBIDDEN = new RegExp(`[${NAME_FORBIDDEN_CHARACTERS.replace('\\', '\\\\')}]`, 'g');
 /** Controls, and the marks that reorder text so that a name reads as another. */
 const INVISIBLE = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069\ufeff]+/g;
@@ -46,6 +48,16 @@ export function firstFreeName(name: string, suffix: string, takenKeys: Pick<Set<
 export function isStoredFormOf(storedName: string, name: string): boolean {
   const copySuffix = / \(\d+\)$/.exec(storedName)?.[0] ?? '';
   return [name, withSuffix(name, copySuffix)].some((form) => clashKey(form) === clashKey(storedName));
+}
+
+/** The same for a name and every stored form of it, and quick to compare. */
+export function stemKey(name: string): string {
+  return clashKey(
+    name
+      .replace(/( \(\d+\))+$/, '')
+      .slice(0, STEM_LENGTH)
+      .trimEnd(),
+  );
 }
 
 /** Drops case and accents. */

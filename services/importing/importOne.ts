@@ -6,8 +6,9 @@ import { pdfEngine } from '@/platform/pdfEngine';
 
 import { addDocuments } from '../library/changes';
 import type { PdfDocument } from '../library/document';
+import { possibleRepeats } from '../library/query';
 import { allDocuments } from '../library/store';
-import { cleanName, isStoredFormOf } from '../names';
+import { cleanName } from '../names';
 import { requireSpaceFor } from '../space';
 
 export type ImportStep =
@@ -53,8 +54,7 @@ export async function importOne(
 }
 
 async function findRepeat(name: string, size: number, path: string, signal: AbortSignal) {
-  const candidates = allDocuments().filter((each) => each.sizeBytes === size && isStoredFormOf(each.name, name));
-  for (const candidate of candidates) {
+  for (const candidate of possibleRepeats(allDocuments(), name, size)) {
     // A stored file that cannot be read is no reason to refuse a good one.
     const isSame = await fileStorage.haveSameBytes(path, candidate.uri, signal).catch(() => false);
     throwIfCancelled(signal);

@@ -1,6 +1,6 @@
 import { RECENT_OUTPUT_COUNT } from '@/constants/limits';
 
-import { compareKeys, foldForSearch, naturalKey } from '../names';
+import { compareKeys, foldForSearch, isStoredFormOf, naturalKey, stemKey } from '../names';
 import type { SortBy } from '../settings';
 import type { PdfDocument } from './document';
 
@@ -23,6 +23,7 @@ function cachedKey(keyOf: (name: string) => string): (document: PdfDocument) => 
   };
 }
 
+const stemKeyOf = cachedKey(stemKey);
 const searchKeyOf = cachedKey(foldForSearch);
 const sortKeyOf = cachedKey(naturalKey);
 
@@ -46,6 +47,14 @@ export function queryDocuments(documents: readonly PdfDocument[], query: Library
     .filter((document) => origin === 'all' || document.origin === origin)
     .filter((document) => words.every((word) => searchKeyOf(document).includes(word)));
   return sortBy ? found.sort(ORDERS[sortBy]) : found;
+}
+
+/** The Documents that a file of this name and size could be a repeat of. */
+export function possibleRepeats(documents: readonly PdfDocument[], name: string, size: number): PdfDocument[] {
+  const stem = stemKey(name);
+  return documents.filter(
+    (each) => each.sizeBytes === size && stemKeyOf(each) === stem && isStoredFormOf(each.name, name),
+  );
 }
 
 export function recentOutputs(documents: readonly PdfDocument[]): PdfDocument[] {

@@ -15,6 +15,7 @@ it('leaves nothing of pages 2 and 5 of the rich sample', async () => {
 const FONTS = '/Font << /F1 3 0 R >>';
 const SHARED = `<< ${FONTS} /XObject << /Kept 10 0 R /Gone 11 0 R /Outer 12 0 R >> >>`;
 const drawing = (text, entries = `/Resources << ${FONTS} >>`) => formXObject(entries, showText(text, 500));
+const LONG_DRAWING = Array.from({ length: 3000 }, (_, n) => `${(n * n) % 593} ${n % 397} 1 1 re f\n`).join('');
 const both = { 10: drawing('KEPT'), 11: drawing('SECRET') };
 const draws =
   (first, second = '/Gone Do') =>
@@ -48,6 +49,11 @@ describe.each(
       content: draws('/Kept Do'),
       objects: both,
     },
+    'a list of hundreds of images': {
+      tree: `/Resources ${SHARED.replace('/Gone', Array.from({ length: 200 }, (_, n) => `/Copy${n} 11 0 R `).join('') + '/Gone')}`,
+      content: draws('/Kept Do'),
+      objects: both,
+    },
     'escaped names and comments': {
       tree: `/Resources ${SHARED}`,
       content: draws('/#4bept% (\nDo ' + showText('/Gone', 300)),
@@ -67,6 +73,12 @@ describe.each(
       tree: `/Resources ${SHARED}`,
       content: draws('/Outer Do'),
       objects: { ...both, 12: formXObject(`/Resources << ${FONTS} >>`, '/Kept Do') },
+    },
+    'long compressed content that draws at its very end': {
+      tree: `/Resources ${SHARED}`,
+      page: (n) => (n === 1 ? '/Contents 4 0 R' : ''),
+      content: draws(''),
+      objects: { ...both, 4: stream('/Filter /FlateDecode', deflateSync(`${showText('x')}${LONG_DRAWING}/Kept Do`)) },
     },
     'content in compressed parts': {
       tree: `/Resources ${SHARED}`,

@@ -12,44 +12,55 @@ export type Identity = number | string;
 /** How many pages list each resource. */
 export type Listings = Map<Identity, number>;
 
+/** A listed resource that may belong to dropped pages alone. */
+interface Doubt {
+  kind: PDFName;
+  name: PDFName;
+  identity: Identity;
+}
+
+/** A list this long is a whole document's. Weighing each entry for each page would take quadratic time. */
+const LONG_LIST = 128;
+
 /** Colour spaces that apply without being named. */
 const IMPLICIT = new Set([N.DefaultGray, N.DefaultRGB, N.DefaultCMYK]);
 
 const identityOf = (resource: PDFObject): Identity => (resource instanceof Ref ? resource.number : print(resource));
 
-function forEachResource(
-  store: ObjectStore,
-  resources: Dict | undefined,
-  visit: (resource: PDFObject, name: PDFName, kind: PDFName) => void,
-): void {
-  resources?.map.forEach((group, kind) => {
-    if (RESOURCE_KINDS.has(kind)) store.dict(group)?.map.forEach((resource, name) => visit(resource, name, kind));
-  });
+/** Counts the pages behind each dictionary, so that one shared by thousands of pages is read once. */
+class SharedDicts {
+  readonly counts = new Map<number | PDFObject, { entry: PDFObject; pages: number }>();
+
+  add(entry: PDFObject, pages: number): void {
+    const key = entry instanceof Ref ? entry.number : entry;
+    this.counts.set(key, { entry, pages: (this.counts.get(key)?.pages ?? 0) + pages });
+  }
 }
 
 export function* countListings(store: ObjectStore, slots: PageSlot[]): Generator<void, Listings> {
-  // Grouped first, since thousands of pages may share one dictionary of thousands of images.
-  const groups = new Map<number | PDFObject, { entry: PDFObject; pages: number }>();
   const listings: Listings = new Map();
-  const add = (entry: PDFObject | undefined, pages: number): void =>
-    forEachResource(store, store.dict(entry), (resource) => {
+  const [sharedResources, sharedGroups] = [new SharedDicts(), new SharedDicts()];
+  const countGroup = (group: PDFObject, pages: number): void =>
+    store.dict(group)?.map.forEach((resource) => {
       const identity = identityOf(resource);
       listings.set(identity, (listings.get(identity) ?? 0) + pages);
     });
+  const countResources = (resources: PDFObject, pages: number): void =>
+    store.dict(resources)?.map.forEach((group, kind) => {
+      if (!RESOURCE_KINDS.has(kind)) return;
+      if (group instanceof Ref) sharedGroups.add(group, pages);
+      else countGroup(group, pages);
+    });
+
   for (const slot of slots) {
     const page = store.dict(slot.entry);
     const entry = page && inherited(page, slot, N.Resources);
-    if (entry instanceof Dict && page?.has(N.Resources)) add(entry, 1);
-    else if (entry) {
-      const key = entry instanceof Ref ? entry.number : entry;
-      groups.set(key, { entry, pages: (groups.get(key)?.pages ?? 0) + 1 });
-    }
+    if (entry instanceof Dict && page?.has(N.Resources)) countResources(entry, 1);
+    else if (entry) sharedResources.add(entry, 1);
     yield;
   }
-  for (const { entry, pages } of groups.values()) {
-    add(entry, pages);
-    yield;
-  }
+  for (const { entry, pages } of sharedResources.counts.values()) yield countResources(entry, pages);
+  for (const { entry, pages } of sharedGroups.counts.values()) yield countGroup(entry, pages);
   return listings;
 }
 
@@ -79,23 +90,18 @@ export class ResourcePruner {
     const { store, inUse } = this;
     const resources = store.dict(entry);
     if (!resources) return entry;
-    const hasDoubtful = (use?: ResourceUse): boolean => {
-      for (const kind of RESOURCE_KINDS) {
-        const group = store.dict(resources.get(kind));
-        for (const [name, resource] of group?.map ?? []) {
-          if (IMPLICIT.has(name) || use?.get(kind)?.has(name)) continue;
-          const identity = identityOf(resource);
-          if (!inUse.has(identity) && isShared(identity)) return true;
-        }
-      }
-      return false;
+    const isLong = [...RESOURCE_KINDS].some((kind) => (store.dict(resources.get(kind))?.map.size ?? 0) > LONG_LIST);
+    let doubts = isLong ? [] : this.findDoubts(resources, isShared);
+    if (!isLong && doubts.length === 0) return entry;
+    const settlesAll = (use: ResourceUse): boolean => {
+      for (const { kind, name, identity } of doubts) if (use.get(kind)?.has(name)) inUse.add(identity);
+      doubts = doubts.filter(({ identity }) => !inUse.has(identity));
+      return doubts.length === 0;
     };
-    if (!hasDoubtful()) return entry;
 
-    const direct = this.finder.direct(content());
-    const mustPrune = hasDoubtful(direct);
-    const use = direct && mustPrune ? this.finder.addBorrowed(direct, resources) : direct;
-    // Content that cannot be decoded might need anything.
+    const direct = this.finder.direct(content(), isLong ? undefined : settlesAll);
+    // No use comes back if the doubts were settled early, or if the content cannot be decoded and might need anything.
+    const use = direct && (isLong || !settlesAll(direct)) && this.finder.addBorrowed(direct, resources);
     if (!use) return entry;
 
     const pruned = new Dict(new Map([...resources.map].filter(([kind]) => kind === N.ProcSet)));
@@ -110,6 +116,18 @@ export class ResourcePruner {
       }
       if (kept.map.size > 0) pruned.set(kind, kept);
     }
-    return mustPrune ? pruned : entry;
+    return pruned;
+  }
+
+  private findDoubts(resources: Dict, isShared: (identity: Identity) => boolean): Doubt[] {
+    const doubts: Doubt[] = [];
+    for (const kind of RESOURCE_KINDS) {
+      for (const [name, resource] of this.store.dict(resources.get(kind))?.map ?? []) {
+        const identity = identityOf(resource);
+        if (!this.inUse.has(identity) && !IMPLICIT.has(name) && isShared(identity))
+          doubts.push({ kind, name, identity });
+      }
+    }
+    return doubts;
   }
 }

@@ -53,11 +53,18 @@ export class UseFinder {
 
   constructor(private readonly store: ObjectStore) {}
 
-  /** `content` is read as one, since an operator may stand in the stream after its operand. */
-  direct(content: FileStream[]): ResourceUse | undefined {
-    const parts = content.map((stream) => this.store.decode(stream));
-    if (parts.some(({ bytes, isWhole }) => !isWhole && bytes.length === 0)) return undefined;
-    return findUse(parts.map(({ bytes }) => toBinary(bytes)).join('\n'));
+  /** `isEnough` sees the use in each piece as it is decoded, and may end the search. */
+  direct(content: FileStream[], isEnough?: (piece: ResourceUse) => boolean): ResourceUse | undefined {
+    let isOver = false;
+    const watcher = isEnough && ((part: Uint8Array): boolean => (isOver = isEnough(findUse(toBinary(part)))));
+    const parts: Uint8Array[] = [];
+    for (const stream of content) {
+      const { bytes, isWhole } = this.store.decode(stream, watcher);
+      if (isOver || (!isWhole && bytes.length === 0)) return undefined;
+      parts.push(bytes);
+    }
+    // Read as one, since an operator may stand in the stream after its operand.
+    return findUse(parts.map(toBinary).join('\n'));
   }
 
   /** Adds what the forms, patterns and glyphs in `use` take from `resources`, having none of their own by that name. */

@@ -39,6 +39,16 @@ it('keeps the start of data that breaks off', () => {
   expect(text.startsWith(start)).toBe(true);
 });
 
+it('stops inflating when its watcher has seen enough', () => {
+  const text = Array.from({ length: 9000 }, (_, line) => `line ${line * line}\n`).join('');
+  const dict = new Parser(fromBinary('<</Filter/FlateDecode>>')).value();
+  const { bytes, isWhole } = decodeFilters(deflateSync(text), dict, new Resolver(), (part) =>
+    toBinary(part).includes('line 100\n'),
+  );
+  expect(isWhole).toBe(false);
+  expect(bytes.length).toBeLessThan(text.length / 10);
+});
+
 it('undoes each PNG predictor', () => {
   const rows = [0, 10, 20, 1, 5, 5, 2, 1, 1, 3, 4, 4, 4, 1, 1];
   const { bytes } = decode(

@@ -11,27 +11,34 @@ import type { Resolver } from './resolver';
 
 /** Deflate expands at most a thousandfold, so one step adds at most 4 MB. */
 const INFLATE_STEP = 4096;
+const WATCHED_STEP = 1024;
 const SUSPICIOUS_BYTES = 2 * 1024 * 1024;
 const SMALL_INPUT_BYTES = 16 * 1024;
 const scratch = new Uint8Array(256 * 1024);
 
 export interface Decoded {
   bytes: Uint8Array;
-  /** False if the data broke off, leaving only its start. */
+  /** False if the data broke off or was stopped, leaving only its start. */
   isWhole: boolean;
 }
 
+/** Sees Flate data as it is inflated, and returns true to stop there. */
+export type Watcher = (part: Uint8Array) => boolean;
+
 /** Undoes the filters of a stream's (decrypted) data. */
-export function decodeFilters(data: Uint8Array, dict: Dict, objects: Resolver): Decoded {
+export function decodeFilters(data: Uint8Array, dict: Dict, objects: Resolver, watcher?: Watcher): Decoded {
   const allParameters = objects.oneOrMany(dict.get(N.DecodeParms));
   let decoded: Decoded = { bytes: data, isWhole: true };
-  objects.oneOrMany(dict.get(N.Filter)).forEach((entry, index) => {
+  objects.oneOrMany(dict.get(N.Filter)).forEach((entry, index, filters) => {
     const filter = objects.name(entry);
     if (!filter || filter === N.Crypt) return;
     const parameters = objects.dict(allParameters[index]);
     const setting = (key: PDFName, standard: number): number => objects.number(parameters?.get(key)) ?? standard;
     const isFlate = filter === N.FlateDecode || filter === N.Fl;
-    const { bytes, isWhole } = isFlate ? inflate(decoded.bytes) : decodeRare(decoded.bytes, filter, parameters);
+    const isFinalForm = index === filters.length - 1 && !parameters;
+    const { bytes, isWhole } = isFlate
+      ? inflate(decoded.bytes, isFinalForm ? watcher : undefined)
+      : decodeRare(decoded.bytes, filter, parameters);
     const pixelBits = setting(N.Colors, 1) * setting(N.BitsPerComponent, 8);
     decoded = {
       bytes: undoPredictor(bytes, setting(N.Predictor, 1), pixelBits, setting(N.Columns, 1)),
@@ -44,21 +51,24 @@ export function decodeFilters(data: Uint8Array, dict: Dict, objects: Resolver): 
 export const hasZlibHeader = (bytes: Uint8Array): boolean =>
   (bytes[0] & 0x0f) === 8 && ((bytes[0] << 8) | bytes[1]) % 31 === 0;
 
-function inflate(zlib: Uint8Array): Decoded {
+function inflate(zlib: Uint8Array, watcher: Watcher | undefined): Decoded {
   const data = hasZlibHeader(zlib) ? zlib.subarray(2) : zlib;
-  const small = data.length <= SMALL_INPUT_BYTES ? inflateSmall(data) : undefined;
+  const small = data.length <= (watcher ? 2 * WATCHED_STEP : SMALL_INPUT_BYTES) ? inflateSmall(data) : undefined;
   if (small) return { bytes: small, isWhole: true };
 
   const parts: Uint8Array[] = [];
   let size = 0;
+  let isStopped = false;
   let isMeasured = data.length * 1032 < MAX_DECODED_BYTES;
   const inflater = new Inflate((part) => {
     parts.push(part);
     size += part.length;
+    isStopped = watcher?.(part) ?? false;
   });
-  for (let start = 0; start < data.length; start += INFLATE_STEP) {
+  const step = watcher ? WATCHED_STEP : INFLATE_STEP;
+  for (let start = 0; start < data.length && !isStopped; start += step) {
     try {
-      inflater.push(data.subarray(start, start + INFLATE_STEP));
+      inflater.push(data.subarray(start, start + step));
     } catch {
       return { bytes: joinAll(parts), isWhole: false };
     }
@@ -66,7 +76,7 @@ function inflate(zlib: Uint8Array): Decoded {
     if (inflatesPast(data, MAX_DECODED_BYTES)) throw new PdfError('stream-too-large');
     isMeasured = true;
   }
-  return { bytes: joinAll(parts), isWhole: true };
+  return { bytes: joinAll(parts), isWhole: !isStopped };
 }
 
 /** Most streams are small and sound. A reused buffer spares them the 160 KB that each inflater allocates. */

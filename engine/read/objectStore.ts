@@ -8,7 +8,7 @@ import { Dict, FileStream, Ref } from '../syntax/objects';
 import type { PDFObject } from '../syntax/pdfLib';
 import type { BlockReader } from './blockReader';
 import { asFileObject, measureStream, readObjectHeader, readValue } from './fileObjects';
-import { decodeFilters, type Decoded } from './filters';
+import { decodeFilters, type Decoded, type Watcher } from './filters';
 import { ObjectStream } from './objectStream';
 import { Resolver } from './resolver';
 import type { FileScan } from './scan';
@@ -104,12 +104,12 @@ export class ObjectStore extends Resolver {
     return this.decryptor?.stream(stream, this, read, length, CHUNK_BYTES) ?? chunksOf(length, CHUNK_BYTES, read);
   }
 
-  decode(stream: FileStream): Decoded {
+  decode(stream: FileStream, watcher?: Watcher): Decoded {
     const chunks = this.chunks(stream);
     if (chunks.length > MAX_DECODED_BYTES) throw new PdfError('stream-too-large');
     const parts: Uint8Array[] = [];
     for (let part = chunks.next(); part; part = chunks.next()) parts.push(part);
-    return decodeFilters(joinAll(parts), stream.dict, this);
+    return decodeFilters(joinAll(parts), stream.dict, this, watcher);
   }
 
   private load(number: number): PDFObject | undefined {

@@ -1,15 +1,14 @@
 import type { Resolver } from '../read/resolver';
 import { N } from '../syntax/names';
-import { Ref, type Dict } from '../syntax/objects';
+import type { Dict } from '../syntax/objects';
 import type { PDFObject } from '../syntax/pdfLib';
-import type { PageRules } from './pageRules';
 import type { PageSource } from './pageSource';
 
 /** A page's annotations without the links to dropped pages. */
 export function withoutDeadLinks(
   entries: PDFObject[],
   source: PageSource,
-  rules: PageRules,
+  keptPages: ReadonlyMap<number, number>,
   add: (dict: Dict) => PDFObject,
 ): PDFObject[] {
   const { store, destinations } = source;
@@ -19,11 +18,10 @@ export function withoutDeadLinks(
     if (!annotation) continue;
     const target =
       store.name(annotation.get(N.Subtype)) === N.Link ? destinations.targetOfOwner(annotation) : undefined;
-    if (!target || rules.pageNumbers.has(target.pageIndex) || store.dict(annotation.get(N.A))?.has(N.Next)) {
+    if (!target || keptPages.has(target.pageIndex) || store.dict(annotation.get(N.A))?.has(N.Next)) {
       kept.push(entry);
       continue;
     }
-    if (entry instanceof Ref) rules.annotations.delete(entry.number);
     // The frame that a link draws is part of the page's look, so it stays, leading nowhere.
     if (drawsFrame(store, annotation)) {
       kept.push(add(annotation.with({ A: undefined, Dest: undefined, PA: undefined, Contents: undefined })));

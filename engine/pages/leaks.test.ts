@@ -248,6 +248,16 @@ it('keeps the frame of a link to a dropped page, without the link', async () => 
   expect(everythingIn(path)).not.toMatch(/SECRET|\/Dest/);
 });
 
+it('keeps a reply tied to a comment on a later page', async () => {
+  const objects = { 4: note('/IRT 5 0 R'), 5: note('/Contents (Question)') };
+  const { get, json } = structureOf(
+    await without(saved(pagedPdf({ count: 3, page: annots('4 0 R', '5 0 R'), objects })), [3]),
+  );
+  const [reply, comment] = json.pages.map((page) => get(page.object)['/Annots'][0]);
+  expect(get(reply)['/IRT']).toBe(comment);
+  expect(get(comment)['/Contents']).toBe('u:Question');
+});
+
 it('keeps a field that has no widget when deleting pages', async () => {
   const source = saved(
     pagedPdf({

@@ -72,16 +72,12 @@ export class PageAssembler {
     const copier = new GraphCopier(store, this.writer, rules);
     const copy: SourceCopy = { source, copier, rules, pruner, inheritedResources: new Map() };
 
-    // Links and replies point ahead, so every page and annotation is known before the first is written.
+    // Links point ahead, so every page has its number before the first is written.
     const numbers = pageIndexes.map(() => this.writer.reserve());
     for (let place = pageIndexes.length - 1; place >= 0; place--) {
       const { entry } = slots[pageIndexes[place]];
       rules.pageNumbers.set(pageIndexes[place], numbers[place]);
       if (entry instanceof Ref) copier.assign(entry.number, numbers[place]);
-      for (const annotation of dropsPages ? store.items(store.dict(entry)?.get(N.Annots)) : []) {
-        if (annotation instanceof Ref) rules.annotations.add(annotation.number);
-      }
-      yield;
     }
     for (let place = 0; place < pageIndexes.length; place++) {
       this.writer.add(numbers[place], print(this.pageDict(copy, slots[pageIndexes[place]]), copier));
@@ -98,7 +94,7 @@ export class PageAssembler {
           .concat(keepsDocument ? source.fields.invisible : [])
       : copier.waiting.concat([...source.fields.parents.keys()]);
     yield* form.settle(fields, this.form, copier, !dropsPages);
-    rules.isFormSettled = true;
+    rules.arePagesDone = true;
     copier.resume();
 
     const bookmarked = dropsPages ? pageIndexes.concat(keepsDocument ? WHOLE_DOCUMENT : []) : source.outline.keys();
@@ -156,7 +152,9 @@ export class PageAssembler {
       DPart: undefined,
     };
     if (pruner && page.has(N.Annots)) {
-      changes.Annots = arrayOf(withoutDeadLinks(store.items(page.get(N.Annots)), source, rules, add));
+      const annotations = withoutDeadLinks(store.items(page.get(N.Annots)), source, rules.pageNumbers, add);
+      for (const annotation of annotations) if (annotation instanceof Ref) rules.annotations.add(annotation.number);
+      changes.Annots = arrayOf(annotations);
     }
     // One source's colour profile must not apply to the pages of another.
     if (this.assembly === 'merge')

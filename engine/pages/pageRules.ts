@@ -21,8 +21,8 @@ const DOCUMENT_TYPES = new Set<PDFObject | undefined>([
 
 /** What may follow the kept pages of one source into an output, and in what form. */
 export class PageRules implements CopyRules {
-  /** Fields, and actions that name them, wait until all pages are done, since only then is it known which stay. */
-  isFormSettled = false;
+  /** Fields, actions that name them, and other pages' annotations wait until then, when it is known which stay. */
+  arePagesDone = false;
   /** The annotations of the kept pages. */
   readonly annotations = new Set<number>();
   /** The output's number for each kept page. */
@@ -45,14 +45,15 @@ export class PageRules implements CopyRules {
     const { map } = object;
     if (DOCUMENT_TYPES.has(map.get(N.Type))) return PDFNull;
     if (this.form.isField(number, object)) {
-      return this.isFormSettled ? (this.form.rewriteField(number, object) ?? PDFNull) : undefined;
+      return this.arePagesDone ? (this.form.rewriteField(number, object) ?? PDFNull) : undefined;
     }
     if (this.pruner && map.has(N.Rect) && map.has(N.Subtype) && !this.annotations.has(number)) {
       // A pop-up need not be listed on the page of its comment.
       const parent = map.get(N.Parent);
-      if (!(parent instanceof Ref && this.annotations.has(parent.number))) return PDFNull;
+      if (!(parent instanceof Ref && this.annotations.has(parent.number)))
+        return this.arePagesDone ? PDFNull : undefined;
     }
-    return !this.isFormSettled && this.fieldListOf(object) ? undefined : object;
+    return !this.arePagesDone && this.fieldListOf(object) ? undefined : object;
   }
 
   rewrite(dict: Dict): PDFObject {
@@ -68,7 +69,7 @@ export class PageRules implements CopyRules {
         // Readers ignore a named action that they do not know, and go on to the next.
         return map.has(N.Next) ? dictOf({ S: N.Named, N: N.None, Next: map.get(N.Next) }) : PDFNull;
       }
-      const fieldList = this.isFormSettled && this.fieldListOf(dict);
+      const fieldList = this.arePagesDone && this.fieldListOf(dict);
       if (fieldList) changes = { [fieldList.decodeText()]: this.form.rewriteTargets(map.get(fieldList) as PDFObject) };
     }
     if (map.has(N.Dest)) changes = { ...changes, Dest: this.destination(map.get(N.Dest)) };

@@ -1,4 +1,5 @@
 import { VIEWER_ZOOM } from '@/constants/limits';
+import { withoutIgnoredCharacters } from '@/engine/security/ignoredCharacters';
 
 /** A cell that flies past in a scroll never starts to draw. */
 export const THUMBNAIL_DELAY_MS = 80;
@@ -8,6 +9,6 @@ export const clampZoom = (zoom: number): number => Math.min(VIEWER_ZOOM.max, Mat
 
 /** The renderers take a password as it is, but AES-256 files are locked with its normalised form. */
 export function passwordForms(password = ''): string[] {
-  const normalised = password.replace(/[\u00ad\u034f\u1806\u180b-\u180d\u200b-\u200d\u2060\ufe00-\ufe0f\ufeff]/g, '');
+  const normalised = withoutIgnoredCharacters(password);
   return [...new Set([password, normalised.normalize('NFKC'), password.normalize('NFC')])];
 }

@@ -2,10 +2,10 @@ import { strToU8 } from 'fflate';
 
 import { toBinary } from '../syntax/bytes';
 import { pdfDocEncodingDecode } from '../syntax/pdfLib';
+import { withoutIgnoredCharacters } from './ignoredCharacters';
 
 const LONGEST_PASSWORD_BYTES = 127;
-// Tables B.1 and C.1.2 of RFC 3454.
-const INVISIBLE = /\u034f|[\u180b-\u180d]|[\ufe00-\ufe0f]|\u200d|[\u00ad\u1806\u200b\u200c\u2060\ufeff]/g;
+/** Table C.1.2 of RFC 3454. */
 const OTHER_SPACES = /[\u00a0\u1680\u2000-\u200a\u202f\u205f\u3000]/g;
 /** Windows-1252 from 0x80 to 0x9f, where it differs from Latin-1. */
 const WINDOWS_EXTRAS = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
@@ -14,7 +14,7 @@ const utf8 = (text: string): Uint8Array => strToU8(text).subarray(0, LONGEST_PAS
 
 /** The bytes that the standard derives from a password for AES-256: SASLprep, then UTF-8. */
 export const preparePassword = (password: string): Uint8Array =>
-  utf8(password.replace(OTHER_SPACES, ' ').replace(INVISIBLE, '').normalize('NFKC'));
+  utf8(withoutIgnoredCharacters(password.replace(OTHER_SPACES, ' ')).normalize('NFKC'));
 
 function inAlphabet(text: string, alphabet: string): Uint8Array[] {
   const codes = Array.from(text, (character) => alphabet.indexOf(character));

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { PASSWORD_LENGTH } from '@/constants/limits';
+import { withoutIgnoredCharacters } from '@/engine/security/ignoredCharacters';
 
 export const PASSWORD_RULE = `Use ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters`;
 
-/** The PDF standard drops these from a password, so they add nothing to it. */
-const IGNORED = /[\u00ad\u034f\u1806\u180b-\u180d\u200b-\u200d\u2060\ufe00-\ufe0f\ufeff]/g;
-
 /** Counts what people count: an emoji or an accented letter is one character. Spaces are kept as typed. */
 function hasAllowedLength(password: string): boolean {
-  const { length } = Array.from(password.replace(IGNORED, '').normalize('NFC'));
+  const { length } = Array.from(withoutIgnoredCharacters(password).normalize('NFC'));
   return length >= PASSWORD_LENGTH.min && length <= PASSWORD_LENGTH.max;
 }
 
